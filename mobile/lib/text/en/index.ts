@@ -1,0 +1,31 @@
+import { account } from './account';
+import { addresses } from './addresses';
+import { cart } from './cart';
+import { catalog } from './catalog';
+import { common } from './common';
+import { entry } from './entry';
+import { imports } from './imports';
+import { map } from './map';
+import { money } from './money';
+import { orders } from './orders';
+import { partner } from './partner';
+import { products } from './products';
+import { stock } from './stock';
+import { vendor } from './vendor';
+
+export const en = {
+  account,
+  addresses,
+  cart,
+  catalog,
+  common,
+  entry,
+  imports,
+  map,
+  money,
+  orders,
+  partner,
+  products,
+  stock,
+  vendor,
+} as const;
