@@ -1,0 +1,128 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { AccessibilityInfo, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { t } from '@/lib/text';
+import { hideToast, useOverlayStore, type Toast } from '@/stores/overlays';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Heading, Text } from './Text';
+
+const TOAST_MS = 4000;
+const TOAST_WITH_ACTION_MS = 8000;
+const TOAST_ICONS = {
+  neutral: { name: 'information-circle', color: 'surface' },
+  success: { name: 'checkmark-circle', color: 'progress' },
+  danger: { name: 'alert-circle', color: 'ground' },
+} as const;
+
+/** Clears the tab bar or a pinned button. */
+const TOAST_LIFT = 84;
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
+
+function ToastBanner({ toast }: { toast: Toast }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { message, action, tone = 'neutral' } = toast;
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.action ? TOAST_WITH_ACTION_MS : TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      className="absolute inset-x-3 items-center"
+      style={[styles.passThrough, { bottom: bottom + TOAST_LIFT }]}
+    >
+      <View
+        role="status"
+        aria-live="polite"
+        className="min-h-12 w-full max-w-lg flex-row items-center rounded-xl bg-ink px-3"
+        style={styles.passThrough}
+      >
+        <View className="pointer-events-none flex-1 flex-row items-center gap-2 py-3">
+          <Icon {...TOAST_ICONS[tone]} />
+          <Text color="surface" className="flex-1">
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Tappable
+            className="min-h-11 min-w-11 items-center justify-center pl-3"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" color="ground">
+              {action.label}
+            </Text>
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function QuestionDialog(): ReactElement | null {
+  const question = useOverlayStore((state) => state.question);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <View className="flex-1 items-center justify-center bg-black/50 p-6">
+        <View className="w-full max-w-sm gap-2 rounded-2xl bg-surface p-5">
+          <Heading variant="subtitle">{title}</Heading>
+          {message ? <Text>{message}</Text> : null}
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'outline' : 'primary'}
+            className="mt-3"
+            onPress={() => answer(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => answer(false)}
+          />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useMountedHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * Shows toasts and questions. The root layout mounts one and so does each open sheet, since
+ * nothing outside a native modal can draw over it. The one mounted last does the showing.
+ */
+export function Overlays(): ReactElement | null {
+  const id = useId();
+  const inFront = useMountedHosts((state) => state.ids.at(-1) === id);
+  const toast = useOverlayStore((state) => state.toast);
+
+  useEffect(() => {
+    useMountedHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useMountedHosts.setState(({ ids }) => ({ ids: ids.filter((one) => one !== id) }));
+  }, [id]);
+
+  if (!inFront) return null;
+  return (
+    <>
+      {toast && <ToastBanner toast={toast} />}
+      <QuestionDialog />
+    </>
+  );
+}

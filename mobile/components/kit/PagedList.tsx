@@ -1,0 +1,99 @@
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { t } from '@/lib/text';
+import { ErrorNotice, Notice } from './Notice';
+import { EmptyState, LoadingState, QueryPlaceholder, type EmptyStateProps } from './States';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  keyOf: (item: Item) => string;
+  empty: EmptyStateProps;
+  /** Scrolls with the list, and stays through its loading and empty states. */
+  header?: ReactNode;
+  columns?: 1 | 2;
+  gap?: number;
+  padding?: number;
+  /** Refreshes what the header shows, along with the list. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** Says why the rows on screen may be old. */
+function StaleNotice<Item>({ query }: { query: PagedQuery<Item> }): ReactElement {
+  if (query.isPaused) {
+    return <Notice tone="waiting" icon="cloud-offline" title={t('common.offline')} />;
+  }
+  return <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />;
+}
+
+function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactElement | null {
+  if (query.isFetchingNextPage) return <LoadingState />;
+  if (!query.isFetchNextPageError) return null;
+  return <ErrorNotice error={query.error} onRetry={() => void query.fetchNextPage()} />;
+}
+
+export function PagedList<Item>({
+  query,
+  renderItem,
+  keyOf,
+  empty,
+  header,
+  columns = 1,
+  gap = 12,
+  padding = 16,
+  onRefresh,
+}: PagedListProps<Item>): ReactElement {
+  const { data } = query;
+  const items = data?.pages.flatMap((page) => page.items) ?? [];
+  const stale = data !== undefined && (query.isPaused || query.isRefetchError);
+  const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const cell = {
+    width: `${100 / columns}%`,
+    paddingHorizontal: gap / 2,
+    marginBottom: gap,
+  } as const;
+  const fullWidth = { paddingHorizontal: gap / 2, gap };
+
+  // The list reports its end only once, so the next page takes over from a refetch under way.
+  const loadMore = (): void => {
+    if (query.hasNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage({ cancelRefetch: query.isRefetching });
+    }
+  };
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      numColumns={columns}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={
+        header || stale ? (
+          <View style={[fullWidth, { marginBottom: gap }]}>
+            {stale && <StaleNotice query={query} />}
+            {header}
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={data ? <EmptyState {...empty} /> : <QueryPlaceholder query={query} />}
+      ListFooterComponent={<NextPageState query={query} />}
+      ListFooterComponentStyle={fullWidth}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      initialNumToRender={8 / columns}
+      windowSize={9}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingVertical: padding,
+        paddingHorizontal: padding - gap / 2,
+      }}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, type ColorName } from '@/constants/tokens';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  background?: ColorName;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  background = 'surface',
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = aboveTabBar ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: colors[background] }}
+    >
+      {header}
+      <View className="flex-1" style={{ paddingBottom: footer ? 0 : paddingBottom }}>
+        {children}
+      </View>
+      {footer ? (
+        <View className="border-t border-line bg-surface" style={{ paddingBottom }}>
+          <View className="gap-2 px-4 py-3">{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollAreaProps {
+  /** Replaces the content's usual padding and gap. */
+  className?: string;
+  onRefresh?: () => Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function ScrollArea({
+  className = 'gap-4 p-4',
+  onRefresh,
+  children,
+}: ScrollAreaProps): ReactElement {
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View className={`grow ${className}`}>{children}</View>
+    </ScrollView>
+  );
+}
+
+/** For forms and detail pages. */
+export function ScrollScreen({
+  className,
+  onRefresh,
+  children,
+  ...screen
+}: ScreenProps & ScrollAreaProps): ReactElement {
+  return (
+    <Screen {...screen}>
+      <ScrollArea className={className} onRefresh={onRefresh}>
+        {children}
+      </ScrollArea>
+    </Screen>
+  );
+}

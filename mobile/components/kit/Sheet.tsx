@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/lib/text';
+import { IconButton } from './Button';
+import { Overlays } from './Overlays';
+import { ScrollArea } from './Screen';
+import { Heading } from './Text';
+
+interface SheetProps {
+  title: string;
+  visible: boolean;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Turn off when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  visible,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactElement | null {
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 bg-black/50">
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={{ flexGrow: 1, minHeight: top + 48 }}
+          />
+          <View
+            className="w-full max-w-xl shrink self-center rounded-t-3xl bg-surface"
+            style={{ paddingBottom: bottom }}
+          >
+            <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+              <Heading variant="subtitle" numberOfLines={2} className="flex-1">
+                {title}
+              </Heading>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollArea className="gap-4 px-4 pb-4 pt-1">{children}</ScrollArea>
+            ) : (
+              children
+            )}
+            {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      <Overlays />
+    </Modal>
+  );
+}
