@@ -25,7 +25,7 @@ export const common = {
   noMatches: 'Nothing matches',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
-  step: 'Step {{current}} of {{total}}',
+  step: 'Step {{current, number}} of {{total, number}}',
   subtotal: 'Subtotal',
   deliveryFee: 'Delivery fee',
   total: 'Total',
