@@ -36,5 +36,3 @@ export interface ClientEvents {
   leave: (room: string, acknowledge?: Acknowledge) => void;
   location: (event: LocationEvent, acknowledge?: Acknowledge) => void;
 }
-
-export const orderRoom = (orderId: string): string => `order:${orderId}`;

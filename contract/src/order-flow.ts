@@ -80,3 +80,5 @@ export const deliveryTransitions: Record<DeliveryStatus, readonly DeliveryStatus
 };
 
 export const activeDeliveryStatuses: readonly DeliveryStatus[] = ['accepted', 'picked_up'];
+
+export const orderRoom = (orderId: string): string => `order:${orderId}`;

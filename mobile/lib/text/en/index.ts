@@ -7,6 +7,7 @@ import { entry } from './entry';
 import { imports } from './imports';
 import { map } from './map';
 import { money } from './money';
+import { network } from './network';
 import { orders } from './orders';
 import { partner } from './partner';
 import { products } from './products';
@@ -23,6 +24,7 @@ export const en = {
   imports,
   map,
   money,
+  network,
   orders,
   partner,
   products,

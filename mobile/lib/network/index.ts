@@ -1,0 +1,49 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState, Platform } from 'react-native';
+
+import { ApiError, failures, request } from '../api';
+import { watchConnection } from './watch-connection';
+
+const PROBE_EVERY_MS = 3000;
+
+let connected = true;
+let probing = false;
+let nextProbe: ReturnType<typeof setTimeout> | undefined;
+
+/** Asks the server whether it is there, and keeps asking until it is. */
+export async function probeServer(): Promise<void> {
+  if (probing || !connected) return;
+  probing = true;
+  clearTimeout(nextProbe);
+  const reached = await request('GET /health').then(
+    () => true,
+    (error: unknown) => error instanceof ApiError && error.refused,
+  );
+  probing = false;
+  onlineManager.setOnline(connected && reached);
+  if (!reached) nextProbe = setTimeout(probeServer, PROBE_EVERY_MS);
+}
+
+/** Online means that the phone has a connection and the server answers on it. */
+export function watchNetwork(): void {
+  onlineManager.setEventListener((setOnline) =>
+    watchConnection((isConnected) => {
+      connected = isConnected;
+      setOnline(isConnected);
+    }),
+  );
+  failures.add((error) => {
+    if (error.code === 'offline') void probeServer();
+  });
+  if (Platform.OS !== 'web') {
+    AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  }
+}
+
+export function isOnline(): boolean {
+  return onlineManager.isOnline();
+}
+
+export function onOnlineChange(listener: (online: boolean) => void): () => void {
+  return onlineManager.subscribe(listener);
+}

@@ -1,0 +1,60 @@
+import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
+import { persist, type PersistStorage, type StorageValue } from 'zustand/middleware';
+
+import { keysStartingWith, readJson, removeEntry, writeJson } from '@/lib/storage';
+
+const PREFIX = 'user.';
+
+// Read once at launch, so that a store has its saved state from its first render.
+const saved = new Map<string, StorageValue<unknown>>();
+const stores: { reload: () => unknown; reset: () => void }[] = [];
+
+const storage: PersistStorage<unknown> = {
+  getItem: (key) => saved.get(key) ?? null,
+  setItem: (key, value) => {
+    saved.set(key, value);
+    return writeJson(key, value).catch((error) => console.warn(`Could not save ${key}`, error));
+  },
+  removeItem: (key) => {
+    saved.delete(key);
+    return removeEntry(key);
+  },
+};
+
+/**
+ * A zustand store that survives restarts and belongs to one user: it is emptied at sign out, and
+ * when someone else signs in. Raise `version` when its shape changes; older data is dropped.
+ */
+export function createUserStore<State extends object>(
+  { name, version }: { name: string; version: number },
+  initialise: StateCreator<State, [['zustand/persist', unknown]]>,
+): UseBoundStore<StoreApi<State>> {
+  const store = create<State>()(
+    persist<State, [], [], unknown>(initialise, {
+      name: PREFIX + name,
+      version,
+      storage,
+      migrate: () => ({}),
+    }),
+  );
+  stores.push({
+    reload: () => store.persist.rehydrate(),
+    reset: () => store.setState(store.getInitialState(), true),
+  });
+  return store;
+}
+
+export async function loadUserStores(): Promise<void> {
+  await Promise.all(
+    (await keysStartingWith(PREFIX)).map(async (key) => {
+      const value = await readJson<StorageValue<unknown>>(key);
+      if (value) saved.set(key, value);
+    }),
+  );
+  await Promise.all(stores.map((store) => store.reload()));
+}
+
+export async function clearUserStores(): Promise<void> {
+  for (const store of stores) store.reset();
+  await Promise.all([...saved.keys()].map((key) => storage.removeItem(key)));
+}
