@@ -1,0 +1,3 @@
+import type { Api } from '../platform/http/api';
+
+export const modules: ((api: Api) => void | Promise<void>)[] = [];

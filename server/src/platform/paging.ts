@@ -1,0 +1,21 @@
+import type { Page } from '@marketplace/contract';
+import type * as z from 'zod';
+import { invalidField } from './errors';
+
+/** The sort key of the last row already sent, or undefined for the first page. */
+export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalidField('cursor', 'This cursor is not valid. Load the list again');
+  }
+}
+
+/** Takes rows fetched with `limit + 1`: the extra one shows that another page follows. */
+export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown): Page<Row> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  if (last === undefined) return { items: rows, nextCursor: null };
+  const nextCursor = Buffer.from(JSON.stringify(keyOf(last))).toString('base64url');
+  return { items: rows.slice(0, limit), nextCursor };
+}
