@@ -4,8 +4,8 @@ import { chmod, mkdir, mkdtemp, readdir, realpath, rename, rm, symlink } from 'n
 import { connect, createServer, type Server, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { splitLines } from '../../lines';
 import type { RequestHandler } from '../types';
 
 // The lock is a listening socket in the data folder, so the kernel gives it up exactly when its
@@ -111,12 +111,15 @@ async function claim(server: Server, dataDir: string): Promise<(() => Promise<vo
   return undefined;
 }
 
+/** Undefined when the other side hangs up first. */
 async function firstLine(socket: Socket): Promise<string | undefined> {
-  const lines = createInterface({ input: socket }).on('error', () => {});
-  return new Promise((done) => {
-    lines.once('line', done);
-    socket.once('close', () => done(undefined));
-  });
+  const lines = splitLines(socket.setEncoding('utf8').iterator({ destroyOnReturn: false }));
+  try {
+    for await (const line of lines) return line;
+  } catch {
+    socket.destroy();
+  }
+  return undefined;
 }
 
 export async function lockFolder(dataDir: string): Promise<FolderLock> {
@@ -135,7 +138,8 @@ export async function lockFolder(dataDir: string): Promise<FolderLock> {
 
   async function serve(socket: Socket): Promise<void> {
     const line = await firstLine(socket.on('error', () => {}));
-    if (line !== undefined) socket.end(`${JSON.stringify(await replyTo(line))}\n`);
+    if (line !== undefined) socket.write(`${JSON.stringify(await replyTo(line))}\n`);
+    socket.destroySoon();
   }
 
   for (let attempt = 0; attempt < CLAIM_ATTEMPTS; attempt++) {
