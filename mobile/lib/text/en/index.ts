@@ -3,6 +3,7 @@ import { addresses } from './addresses';
 import { cart } from './cart';
 import { catalog } from './catalog';
 import { common } from './common';
+import { dashboard } from './dashboard';
 import { entry } from './entry';
 import { imports } from './imports';
 import { map } from './map';
@@ -20,6 +21,7 @@ export const en = {
   cart,
   catalog,
   common,
+  dashboard,
   entry,
   imports,
   map,
