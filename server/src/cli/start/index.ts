@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { LogController } from 'fastify';
 import { buildApp } from '../../app';
 import { createContext } from '../../platform/context';
 import { migrate } from '../../platform/database';
@@ -8,7 +7,7 @@ import { type Mode, readSettings } from '../../platform/settings';
 import { openNamedDatabase } from '../open';
 import { performTask } from '../tasks';
 import { claimDatabase } from './claim';
-import { loggerOptions, logRequests } from './logging';
+import { loggerOptions, RequestLog } from './logging';
 import { listen, readCertificate } from './network';
 import { drain, stopSignal } from './shutdown';
 
@@ -34,11 +33,10 @@ export async function runServer(mode: Mode): Promise<void> {
         requestTimeout: REQUEST_TIMEOUT_MS,
         return503OnClosing: false,
         logger: loggerOptions(settings),
-        logController: new LogController({ disableRequestLogging: true }),
+        logController: new RequestLog(),
       },
     });
     try {
-      if (settings.logLevel === 'info') logRequests(app);
       const url = await listen(app, settings);
       database.answerRequests?.((request) => performTask(database, request));
       const stopped = stopSignal();

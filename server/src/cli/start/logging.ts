@@ -1,4 +1,9 @@
-import type { FastifyInstance, FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from 'fastify';
 import pg from 'pg';
 import type { Settings } from '../../platform/settings';
 
@@ -55,10 +60,13 @@ export function loggerOptions({
   };
 }
 
-export function logRequests(app: FastifyInstance): void {
-  app.addHook('onResponse', (request, reply, done) => {
-    const ms = Math.round(reply.elapsedTime);
-    request.log.info({ ...describeRequest(request), status: reply.statusCode, ms }, 'request');
-    done();
-  });
+/** One line for each request, in place of Fastify's two. */
+export class RequestLog extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    const outcome = { status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    const failure = error ? { err: error } : {};
+    request.log.info({ ...describeRequest(request), ...outcome, ...failure }, 'request');
+  }
 }
