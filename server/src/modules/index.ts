@@ -1,3 +1,5 @@
 import type { Api } from '../platform/http/api';
+import { mountCatalog } from './catalog';
+import { mountStock } from './stock';
 
-export const modules: ((api: Api) => void | Promise<void>)[] = [];
+export const modules: ((api: Api) => void | Promise<void>)[] = [mountCatalog, mountStock];

@@ -1,6 +1,9 @@
-import type { Page } from '@marketplace/contract';
-import type * as z from 'zod';
+import { fields, type Page } from '@marketplace/contract';
+import * as z from 'zod';
 import { invalidField } from './errors';
+
+/** Text in a sort key, kept exactly as the database gave it. */
+export const cursorText = z.string().refine(fields.isStorable);
 
 /** The sort key of the last row already sent, or undefined for the first page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {

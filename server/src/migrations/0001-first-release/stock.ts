@@ -28,8 +28,8 @@ create table stock_moves (
 create index stock_moves_by_product on stock_moves (product_id, at, id);
 create index stock_moves_by_store on stock_moves (vendor_id, at, id);
 create index stock_moves_by_kind on stock_moves (vendor_id, kind, at, id)
-  include (product_id, on_hand_delta, committed_delta);
-create index stock_moves_by_batch on stock_moves (batch_id) where batch_id is not null;
+  include (product_id, on_hand_delta, committed_delta, batch_id);
+create index stock_moves_by_batch on stock_moves (batch_id, at, id) where batch_id is not null;
 -- Nothing asks for an order's first moves by its id, so a checkout is spared this index.
 create index stock_moves_by_order on stock_moves (order_id)
   where kind in ('picked_up', 'released', 'came_back');

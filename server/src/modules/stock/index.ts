@@ -9,3 +9,5 @@ export {
   returnGoods,
   settleFollowUp,
 } from './order-stock';
+export { atLevel, countLowStock } from './levels';
+export { mountStock } from './routes';

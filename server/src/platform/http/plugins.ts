@@ -8,6 +8,13 @@ import { Refusal } from '../errors';
 import type { Settings } from '../settings';
 import { serializerFor } from './serializer';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** `performance.now()` when the headers came, before a slow upload or a wait for the database. */
+    arrivedAt: number;
+  }
+}
+
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** Many clients label every request as JSON, including those with no body. */
@@ -22,10 +29,12 @@ function acceptEmptyJson(app: FastifyInstance): void {
 
 export async function registerPlugins(app: FastifyInstance, settings: Settings): Promise<void> {
   app.decorateRequest('caller', null);
+  app.decorateRequest('arrivedAt', 0);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerFor);
   acceptEmptyJson(app);
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    request.arrivedAt = performance.now();
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });

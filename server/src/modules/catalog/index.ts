@@ -1,0 +1,2 @@
+export { insertProducts, updateProducts } from './product-writes';
+export { mountCatalog } from './routes';

@@ -1,0 +1,1 @@
+export { checkOwnPhotos } from './ownership';
