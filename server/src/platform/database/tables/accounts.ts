@@ -16,7 +16,9 @@ export interface AccountTables {
     createdAt: InstantWithDefault;
   };
   sessions: { tokenHash: Buffer; userId: string; expiresAt: Instant };
-  devices: { token: string; userId: string; platform: string };
+  signInCodes: { phone: string; codeHash: string; triesLeft: number; expiresAt: Instant };
+  signInLimits: { subject: string; kind: string; used: number; resetsAt: Instant };
+  devices: { token: string; userId: string; platform: string; registeredAt: InstantWithDefault };
   addresses: {
     id: Generated<string>;
     userId: string;
@@ -36,6 +38,7 @@ export interface AccountTables {
     ownerId: string;
     image: Buffer;
     thumbnail: Buffer;
+    keptUntil: InstantWithDefault;
     createdAt: InstantWithDefault;
   };
   vendors: {
