@@ -3,11 +3,12 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
-import { type ApiError, offlineError, type RequestInput, send } from '@/lib/api';
+import { type ApiError, errorMessage, offlineError, type RequestInput, send } from '@/lib/api';
 import { isOnline } from '@/lib/network';
 import type { ActionKey } from '@/lib/query/client';
 import { refreshAfter, showReply } from '@/lib/query/refresh';
 import { randomId } from '@/lib/random-id';
+import { showToast } from '@/stores/overlays';
 
 type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
 
@@ -22,14 +23,41 @@ export type ApiAction<Key extends ActionKey> = UseMutationResult<
   RouteReply<Key>,
   ApiError,
   RequestInput<Key>
->;
+> & {
+  /** The error, unless the form's fields already show it. */
+  formError: ApiError | null;
+};
 
-function markFields<Values extends FieldValues>(form: Form<Values>, error: ApiError): void {
-  Object.entries(error.fields ?? {})
-    .filter(([name]) => form.getValues(name as Path<Values>) !== undefined)
-    .forEach(([name, message], index) =>
-      form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
-    );
+/** The server's messages that belong to this form's fields. `under` is the form's place in the body. */
+function fieldErrors<Values extends FieldValues>(
+  form: Form<Values>,
+  error: ApiError,
+  under = '',
+): [name: Path<Values>, message: string][] {
+  return Object.entries(error.fields ?? {})
+    .filter(([path]) => path.startsWith(under))
+    .map(([path, message]): [Path<Values>, string] => [
+      path.slice(under.length) as Path<Values>,
+      message,
+    ])
+    .filter(([name]) => form.getValues(name) !== undefined);
+}
+
+export function markFields<Values extends FieldValues>(
+  form: Form<Values>,
+  error: ApiError,
+  under?: string,
+): boolean {
+  const errors = fieldErrors(form, error, under);
+  errors.forEach(([name, message], index) =>
+    form.setError(name, { message }, { shouldFocus: index === 0 }),
+  );
+  return errors.length > 0;
+}
+
+/** An `onError` for an action that has no form to show its failure in. */
+export function toastError(error: unknown): void {
+  showToast({ message: errorMessage(error), tone: 'danger' });
 }
 
 /**
@@ -42,7 +70,7 @@ export function useApiAction<Key extends ActionKey, Values extends FieldValues =
 ): ApiAction<Key> {
   const retryKeys = useRef(new Map<string, string>());
 
-  return useMutation({
+  const action = useMutation({
     mutationFn: async (input: RequestInput<Key>) => {
       if (!isOnline()) throw offlineError();
       const attempt = JSON.stringify(input);
@@ -64,4 +92,7 @@ export function useApiAction<Key extends ActionKey, Values extends FieldValues =
       return onError?.(error, input);
     },
   });
+  const { error } = action;
+  const onFields = form && error && fieldErrors(form, error).length > 0;
+  return { ...action, formError: onFields ? null : error };
 }

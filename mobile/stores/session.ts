@@ -2,6 +2,7 @@ import type { MarketConfig, Role, SignedIn, User } from '@marketplace/contract';
 import { create } from 'zustand';
 
 import { failures, request } from '@/lib/api';
+import { pushService } from '@/lib/push';
 import { queryClient } from '@/lib/query/client';
 import { clearCache, restoreCache } from '@/lib/query/saved-cache';
 import { readJson, writeJson } from '@/lib/storage';
@@ -90,6 +91,7 @@ export function syncSession({ user, config }: { user?: User; config?: MarketConf
 /** Works offline too: the device forgets everything whether or not the server was told. */
 export async function signOut(): Promise<void> {
   leaving = true;
+  await pushService.unregister().catch(() => undefined);
   await request('POST /auth/logout', { timeoutMs: LOGOUT_TIMEOUT_MS }).catch(() => undefined);
   const dropped = dropToken();
   update({ role: null, user: null, ownerId: null, expired: false });

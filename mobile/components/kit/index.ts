@@ -26,3 +26,4 @@ export { CountTile, FigureTile } from './Tiles';
 export type { Tone } from './tones';
 export { confirmDiscard, useLeaveGuard } from './use-leave-guard';
 export { WizardProgress } from './WizardProgress';
+export { FormSheet } from './FormSheet';

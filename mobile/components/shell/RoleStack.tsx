@@ -1,16 +1,23 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { colors } from '@/constants/tokens';
 import { useLiveSession } from '@/hooks/use-live-session';
+import { useNotices } from '@/hooks/use-notices';
 import { areaOf, useSession } from '@/stores/session';
 
+import { preloadScreens } from './preload-screens';
+
 const screenOptions = { headerShown: false, contentStyle: { backgroundColor: colors.surface } };
+
+/** Lets the first screen load and paint first. */
+const PRELOAD_DELAY_MS = 1500;
 
 const GUARDED = ['(entry)', 'approval', 'shop', 'sell', 'deliver'] as const;
 
 function LiveSession(): null {
   useLiveSession();
+  useNotices();
   return null;
 }
 
@@ -18,6 +25,13 @@ function LiveSession(): null {
 export function RoleStack(): ReactNode {
   const area = useSession(areaOf);
   const signedIn = useSession((session) => session.user !== null);
+
+  useEffect(() => {
+    if (!area) return;
+    const timer = setTimeout(() => preloadScreens(area), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [area]);
+
   return (
     <>
       <Stack screenOptions={screenOptions}>

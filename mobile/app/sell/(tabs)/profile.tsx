@@ -1,0 +1,1 @@
+export { StoreProfile as default } from '@/components/store-profile/StoreProfile';

@@ -1,0 +1,1 @@
+export { CustomerAccount as default } from '@/components/account/CustomerAccount';

@@ -1,0 +1,2 @@
+export { PinMap } from './PinMap';
+export { RouteMap } from './RouteMap';

@@ -1,0 +1,4 @@
+/** Mapbox's React Native package does not build for the web. */
+export function loadTiledMap(): null {
+  return null;
+}
