@@ -33,7 +33,7 @@ export function watchNetwork(): void {
     }),
   );
   failures.add((error) => {
-    if (error.code === 'offline') void probeServer();
+    if (error.code === 'offline' || error.code === 'service_down') void probeServer();
   });
   if (Platform.OS !== 'web') {
     AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

@@ -33,7 +33,7 @@ export const account = {
     chooseCategory: 'Choose a category',
     pickupAddress: 'Pickup address',
     commission: 'Commission',
-    commissionDetail: '{{percent}}% of each delivered order’s subtotal',
+    commissionDetail: '{{percent, number}}% of each delivered order’s subtotal',
     logo: 'Store logo',
     addLogo: 'Add a logo',
     changeLogo: 'Change logo',
