@@ -1,8 +1,10 @@
 import { type Migration, sql } from 'kysely';
 import { accounts } from './accounts';
 import { catalog } from './catalog';
+import { deliveries } from './deliveries';
 import { orders } from './orders';
 import { platform } from './platform';
+import { settlements } from './settlements';
 import { stock } from './stock';
 
 const scripts = [
@@ -11,6 +13,8 @@ const scripts = [
   catalog,
   orders,
   stock,
+  deliveries,
+  settlements,
   // Each script may use what the ones above it create.
 ];
 

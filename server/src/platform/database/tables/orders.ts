@@ -1,4 +1,5 @@
 import type {
+  DeliveryStatus,
   OrderAddress,
   OrderItem,
   OrderStatus,
@@ -33,5 +34,42 @@ export interface OrderTables {
     address: Json<OrderAddress>;
     pickupAddress: Json<OrderAddress>;
     statusLog: Json<StatusEntry[]>;
+    paymentReference: string | null;
+    handoverCode: string | null;
+    stockSettled: Generated<boolean>;
+  };
+  deliveries: {
+    id: string;
+    partnerId: string;
+    status: Generated<DeliveryStatus>;
+    fee: Generated<number>;
+    wrongCodes: Generated<number>;
+    lockedUntil: Instant | null;
+    lastLat: number | null;
+    lastLng: number | null;
+    lastAt: Instant | null;
+    assignedAt: InstantWithDefault;
+  };
+  settlements: {
+    id: Generated<string>;
+    seq: Generated<number>;
+    payeeId: string;
+    payeeType: 'vendor' | 'partner';
+    periodStart: string;
+    periodEnd: string;
+    gross: number;
+    commission: number;
+    net: GeneratedAlways<number>;
+    cashCollected: number;
+    status: Generated<'pending' | 'paid'>;
+    paidAt: Instant | null;
+  };
+  settlementLines: {
+    settlementId: string;
+    orderId: string;
+    deliveredAt: Instant;
+    gross: number;
+    commission: number;
+    cashCollected: number;
   };
 }
