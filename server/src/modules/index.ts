@@ -2,8 +2,13 @@ import type { Api } from '../platform/http/api';
 import { mountAccounts } from './accounts';
 import { mountAddresses } from './addresses';
 import { mountCatalog } from './catalog';
+import { mountDeliveries } from './deliveries';
 import { mountGeo } from './geo';
+import { mountLive } from './live';
+import { mountOrders } from './orders';
+import { mountPayments } from './payments';
 import { mountPhotos } from './photos';
+import { mountSettlements } from './settlements';
 import { mountStock } from './stock';
 
 export const modules: ((api: Api) => void | Promise<void>)[] = [
@@ -13,4 +18,9 @@ export const modules: ((api: Api) => void | Promise<void>)[] = [
   mountGeo,
   mountPhotos,
   mountStock,
+  mountOrders,
+  mountPayments,
+  mountDeliveries,
+  mountSettlements,
+  mountLive,
 ];

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { paymentGateway } from '../payment-gateway';
 import { sweepRetryKeys } from '../retry-keys';
 import { sweepSessions } from '../sessions';
 import type { Api } from './api';
@@ -14,8 +15,8 @@ export function mountSystem(api: Api): void {
     },
     { config: { rateLimit: false } },
   );
-  // Only the demo has a payment gateway: its stand-in.
-  api.route('GET /config', async () => ({ ...settings, onlinePayment: settings.demo }));
+  const onlinePayment = paymentGateway(settings) !== undefined;
+  api.route('GET /config', async () => ({ ...settings, onlinePayment }));
   api.app.get('/openapi.json', { schema: { hide: true } }, async () => api.app.swagger());
 
   api.every(600, 'sweep retry keys', () => sweepRetryKeys(db));
