@@ -5,6 +5,11 @@ import type { ChoiceProps } from './Select';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+const CHIP_LOOKS = {
+  light: { idle: ['bg-field', 'ink-body'], chosen: ['bg-ink', 'surface'] },
+  dark: { idle: ['bg-black/25', 'surface'], chosen: ['bg-surface', 'brand-deep'] },
+} as const;
+
 interface ChipProps {
   label: string;
   onPress: () => void;
@@ -12,6 +17,8 @@ interface ChipProps {
   /** Follows the label, such as a chevron on a chip that opens a sheet. */
   icon?: IconName;
   role?: 'button' | 'radio';
+  /** For a chip on the header's gradient. */
+  onDark?: boolean;
 }
 
 export function Chip({
@@ -20,8 +27,9 @@ export function Chip({
   selected = false,
   icon,
   role = 'button',
+  onDark = false,
 }: ChipProps): ReactElement {
-  const color = selected ? 'surface' : 'ink-body';
+  const [fill, color] = CHIP_LOOKS[onDark ? 'dark' : 'light'][selected ? 'chosen' : 'idle'];
   return (
     <Tappable
       role={role}
@@ -29,9 +37,7 @@ export function Chip({
       onPress={() => onPress()}
       className="min-h-11 justify-center"
     >
-      <View
-        className={`flex-row items-center gap-1 rounded-full px-4 py-2 ${selected ? 'bg-ink' : 'bg-field'}`}
-      >
+      <View className={`flex-row items-center gap-1 rounded-full px-4 py-2 ${fill}`}>
         <Text variant="label" color={color} numberOfLines={1} className="max-w-56">
           {label}
         </Text>

@@ -5,6 +5,8 @@ import { Icon, type IconName } from './Icon';
 
 interface PictureProps {
   uri: string | null | undefined;
+  /** A smaller copy, already cached, that shows until the picture arrives. */
+  previewUri?: string;
   /** Left out, the picture is decoration. */
   label?: string;
   /** Shows while there is no picture, or when it cannot be loaded. */
@@ -16,6 +18,7 @@ interface PictureProps {
 
 export function Picture({
   uri,
+  previewUri,
   label = '',
   icon = 'image-outline',
   fit = 'cover',
@@ -27,6 +30,8 @@ export function Picture({
       {uri ? (
         <Image
           source={{ uri }}
+          placeholder={previewUri}
+          placeholderContentFit={fit}
           recyclingKey={uri}
           alt={label}
           accessibilityLabel={label}

@@ -15,6 +15,8 @@ import { useMoney } from '../use-money';
 
 export interface CheckoutFlow {
   place: (choices: CheckoutChoices) => void;
+  /** The choices of the last try. */
+  tried: CheckoutChoices | undefined;
   busy: boolean;
   placed: boolean;
   /** An earlier try that must be settled before anything else is ordered. */
@@ -64,6 +66,7 @@ export function useCheckout(): CheckoutFlow {
         { onSuccess: showOrders },
       );
     },
+    tried: variables?.choices,
     busy: isPending,
     placed: isSuccess,
     unsettled: onFirstTry ? null : attempt,

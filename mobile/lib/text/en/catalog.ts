@@ -7,7 +7,6 @@ export const catalog = {
   stores: 'Stores',
   seeAllStores: 'See all stores',
   newProducts: 'New products',
-  products: 'Products',
   product: 'Product',
   store: 'Store',
   category: 'Category',

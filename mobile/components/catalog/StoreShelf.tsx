@@ -1,0 +1,66 @@
+import type { Store } from '@marketplace/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { Button, Gradient, QueryView, SectionTitle, Tappable, Text } from '@/components/kit';
+import { openStore } from '@/hooks/catalog/open';
+import type { ApiList } from '@/hooks/use-api-query';
+import { t } from '@/lib/text';
+
+import { StoreLogo, StoreStanding } from './StoreParts';
+
+function StoreTile({ store }: { store: Store }): ReactElement {
+  return (
+    <Tappable
+      onPress={() => openStore(store)}
+      className="w-36 overflow-hidden rounded-xl border border-line"
+    >
+      <Gradient className="h-10" />
+      <View className="-mt-7 grow gap-0.5 px-2.5 pb-2.5">
+        <StoreLogo store={store} className="h-14 w-14 border-2 border-surface" />
+        <Text variant="label" numberOfLines={2}>
+          {store.storeName}
+        </Text>
+        <Text variant="caption" numberOfLines={1} className="mb-auto pb-1">
+          {store.category}
+        </Text>
+        <StoreStanding store={store} />
+      </View>
+    </Tappable>
+  );
+}
+
+export function StoreShelf({ stores }: { stores: ApiList<Store> }): ReactElement {
+  const seeAll = (
+    <Button
+      variant="link"
+      size="small"
+      label={t('common.seeAll')}
+      spokenLabel={t('catalog.seeAllStores')}
+      onPress={() => router.push('/shop/stores')}
+    />
+  );
+  return (
+    <View className="rounded-2xl bg-surface pb-3 pt-1">
+      <View className="pl-3">
+        <SectionTitle title={t('catalog.stores')} action={seeAll} />
+      </View>
+      <QueryView query={stores}>
+        {() => (
+          <FlatList
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            data={stores.items}
+            keyExtractor={(store) => store.id}
+            renderItem={({ item }) => <StoreTile store={item} />}
+            initialNumToRender={5}
+            onEndReached={() => stores.hasNextPage && void stores.fetchNextPage()}
+            ListEmptyComponent={<Text>{t('catalog.noStores')}</Text>}
+            contentContainerStyle={{ gap: 8, paddingHorizontal: 12 }}
+          />
+        )}
+      </QueryView>
+    </View>
+  );
+}
