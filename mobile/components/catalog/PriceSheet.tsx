@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type Resolver, useForm } from 'react-hook-form';
+import { type Resolver, type ResolverResult, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button, FormField, Sheet } from '@/components/kit';
@@ -22,7 +22,7 @@ const MAX_TYPED_LENGTH = 12;
 
 /** Either end may be left blank. */
 function rangeResolver(money: Money): Resolver<Typed, unknown, PriceRange> {
-  return (typed) => {
+  return (typed): ResolverResult<Typed, PriceRange> => {
     const range: PriceRange = {};
     for (const { name } of ENDS) {
       const amount = typed[name].trim() === '' ? undefined : money.parse(typed[name]);
