@@ -11,3 +11,9 @@ body {
   max-width: 36rem;
   margin-inline: auto;
 }
+
+/* Tailwind's own placeholder grey is too faint to read. */
+input::placeholder,
+textarea::placeholder {
+  color: theme('colors.ink-soft');
+}

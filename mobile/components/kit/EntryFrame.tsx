@@ -1,10 +1,12 @@
+import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton, ScreenStatusBar, type Back } from './Header';
-import { IconDisc } from './Icon';
 import { ScrollScreen } from './Screen';
 import { Heading, Text } from './Text';
+
+const mark: number = require('@/assets/splash.png');
 
 interface EntryFrameProps {
   title: string;
@@ -32,7 +34,7 @@ export function EntryFrame({
         className="items-center justify-center gap-3 bg-brand px-6 pb-12 pt-4"
         style={{ minHeight: height * 0.28 }}
       >
-        <IconDisc name="bag-handle" size={76} color="brand" fill="surface" />
+        <Image source={mark} alt="" accessibilityLabel="" style={{ width: 80, height: 80 }} />
         {greeting ? (
           <Text variant="headline" color="surface" className="text-center">
             {greeting}

@@ -87,12 +87,19 @@ export function CountTile({
 }: CountTileProps): ReactElement {
   const { text, fill } = TONES[tone];
   const look = {
-    className: 'min-h-14 flex-1 justify-center rounded-xl border-2 px-2 py-1.5',
+    className: 'min-h-14 flex-1 justify-center rounded-xl border-2 py-1.5 pl-2 pr-1',
     style: { backgroundColor: colors[fill], borderColor: colors[selected ? text : fill] },
   };
   const content = (
     <>
-      <Text variant="subtitle" weight="bold" color={text} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={String(count).length > 4 ? 'label' : 'subtitle'}
+        weight="bold"
+        color={text}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="leading-7"
+      >
         {count}
       </Text>
       <Text variant="caption" weight="semibold" color={text} numberOfLines={1}>
