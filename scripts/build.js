@@ -1,0 +1,19 @@
+// npm run build [-- server | web] [--quick]
+import { parseArgs } from 'node:util';
+import { buildServer } from './lib/build-server.js';
+import { buildWeb } from './lib/build-web.js';
+import { installIfNeeded } from './lib/install.js';
+
+const { values, positionals } = parseArgs({
+  options: { quick: { type: 'boolean' } },
+  allowPositionals: true,
+});
+const [only] = positionals;
+if (only !== undefined && only !== 'server' && only !== 'web') {
+  console.error(`There is no "${only}" to build. Name server or web, or neither for both.`);
+  process.exit(1);
+}
+
+installIfNeeded();
+if (only !== 'web') await buildServer();
+if (only !== 'server') await buildWeb(values);
