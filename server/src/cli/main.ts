@@ -44,6 +44,23 @@ program
     console.log(`Restored ${rows} rows as they were at ${takenAt}.`);
   });
 
+program
+  .command('fail-order <id> <reason...>')
+  .description("fail an accepted, unfinished order in the partner's place")
+  .action(async (id: string, words: string[]) => {
+    await (await tasks()).runTask('failOrder', { id, reason: words.join(' ') });
+    console.log('The order has failed, and its stock is restored.');
+  });
+
+program
+  .command('reset-password <email>')
+  .description('give a vendor a new password and end their sign-ins')
+  .action(async (email: string) => {
+    const password = await (await tasks()).runTask('resetPassword', { email });
+    console.error('Their sign-ins have ended. Give them this password, and ask them to change it:');
+    console.log(password);
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {

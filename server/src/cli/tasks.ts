@@ -15,6 +15,10 @@ const tasks = {
     runScript(database.pool, script),
   backup: (database: Database, { file }: { file: string }): Promise<{ rows: number }> =>
     writeBackup(database.db, file),
+  failOrder: async (database: Database, order: { id: string; reason: string }): Promise<void> =>
+    (await import('./use-cases')).failOrderAsOperator(database, order.id, order.reason),
+  resetPassword: async (database: Database, { email }: { email: string }): Promise<string> =>
+    (await import('./use-cases')).resetPasswordAsOperator(database, email),
 };
 
 type Tasks = typeof tasks;
