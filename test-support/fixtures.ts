@@ -14,6 +14,8 @@ import { type ApiClient, apiClient } from './api-client';
 export interface Site {
   url: string;
   sql(script: string): Promise<Record<string, unknown>[]>;
+  /** For a real server: the code that its gateway last got for a number. */
+  codeFor?(phone: string): string | undefined;
 }
 
 export type Person = ApiClient & SignedIn & { id: string };
@@ -82,7 +84,7 @@ export function fixtures(site: Site): Fixtures {
 
   async function signIn(phone: string, role: 'customer' | 'partner'): Promise<Person> {
     await guest.call('POST /auth/otp/request', { body: { phone } });
-    const body = { phone, role, code: STAND_IN_CODE };
+    const body = { phone, role, code: site.codeFor?.(phone) ?? STAND_IN_CODE };
     return person(await guest.call('POST /auth/otp/verify', { body }));
   }
 

@@ -12,7 +12,10 @@ async function asOperator<Result>(
   useCase: (context: Context) => Promise<Result>,
 ): Promise<Result> {
   // The database knows whether it is a demo, so a command needs none of the server's settings.
-  const market = await database.db.selectFrom('market').select(['currency', 'demo']).executeTakeFirst();
+  const market = await database.db
+    .selectFrom('market')
+    .select(['currency', 'demo'])
+    .executeTakeFirst();
   const context = createContext({ ...readSettings({}, 'demo'), ...market }, database);
   const events: LiveEvent[] = [];
   context.events.subscribe((published) => events.push(...published));
