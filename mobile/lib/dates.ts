@@ -32,3 +32,8 @@ export function datesIn(timeZone: string): Dates {
   byZone.set(timeZone, dates);
   return dates;
 }
+
+/** 605 is "10:05". */
+export function countdownText(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -13,6 +13,7 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   changed?: boolean;
   saveLabel?: string;
   busy: boolean;
+  disabled?: boolean;
   error: Error | null;
   onSave: () => unknown;
   onClose: () => void;
@@ -26,6 +27,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   changed = false,
   saveLabel = t('common.save'),
   busy,
+  disabled,
   error,
   onSave,
   onClose,
@@ -38,7 +40,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   const footer = (
     <>
       {error ? <ErrorNotice error={error} /> : <OfflineNotice />}
-      <Button label={saveLabel} busy={busy} onPress={onSave} />
+      <Button label={saveLabel} busy={busy} disabled={disabled} onPress={onSave} />
     </>
   );
   return (

@@ -1,0 +1,44 @@
+import type { Order, PayStatus } from '@marketplace/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AmountRow, SectionBand, StatePill, Text, type Tone } from '@/components/kit';
+import { useMoney } from '@/hooks/use-money';
+import { hasEnded } from '@/lib/order-progress';
+import { t } from '@/lib/text';
+
+const PAY_TONES: Record<PayStatus, Tone> = {
+  pending: 'waiting',
+  paid: 'success',
+  failed: 'danger',
+  refunded: 'info',
+};
+
+function PayPill({ order }: { order: Order }): ReactElement {
+  const { payStatus } = order;
+  return hasEnded(order) && (payStatus === 'pending' || payStatus === 'failed') ? (
+    <StatePill label={t('orders.payment.notCharged')} tone="neutral" />
+  ) : (
+    <StatePill label={t(`orders.payment.status.${payStatus}`)} tone={PAY_TONES[payStatus]} />
+  );
+}
+
+export function OrderAmounts({ order }: { order: Order }): ReactElement {
+  const money = useMoney();
+  return (
+    <>
+      <SectionBand title={t('orders.payment.title')} />
+      <View className="gap-2 p-4">
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" className="flex-1">
+            {t(`orders.payment.${order.payMethod}`)}
+          </Text>
+          <PayPill order={order} />
+        </View>
+        <AmountRow label={t('common.subtotal')} value={money.format(order.subtotal)} />
+        <AmountRow label={t('common.deliveryFee')} value={money.format(order.deliveryFee)} />
+        <AmountRow total label={t('common.total')} value={money.format(order.total)} />
+      </View>
+    </>
+  );
+}
