@@ -7,7 +7,7 @@ import { readPhoto, requireRoomBeforeApproval, savePhoto, sweepPhotos } from './
 import { renderUpload } from './renditions';
 
 export { checkOwnPhotos, savePhoto } from './library';
-export { renderPhoto } from './renditions';
+export { shrinkPicture } from './renditions';
 
 const SWEEP_SECONDS = 300;
 const FOREVER = 'public, max-age=31536000, immutable';

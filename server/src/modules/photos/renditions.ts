@@ -1,5 +1,5 @@
 import { limits } from '@marketplace/contract';
-import type { default as Sharp, ResizeOptions } from 'sharp';
+import type Sharp from 'sharp';
 import { Refusal } from '../../platform/errors';
 
 export interface Renditions {
@@ -13,35 +13,21 @@ const THUMBNAIL_SIDE = 480;
 let loaded: Promise<typeof Sharp> | undefined;
 
 /** On first use, because it would slow the server's start. */
-export function loadSharp(): Promise<typeof Sharp> {
+function loadSharp(): Promise<typeof Sharp> {
   return (loaded ??= import('sharp').then(({ default: sharp }) => {
     sharp.cache(false);
     return sharp;
   }));
 }
 
-/** Turns the picture upright and shrinks it. Nothing of its metadata is carried over. */
-export async function renderPhoto(picture: Buffer): Promise<Renditions> {
+/** The picture as WebP, upright and within a square. Nothing of its metadata is carried over. */
+export async function shrinkPicture(picture: Buffer, side: number): Promise<Buffer> {
   const sharp = await loadSharp();
-  const within = (side: number): ResizeOptions => ({
-    width: side,
-    height: side,
-    fit: 'inside',
-    withoutEnlargement: true,
-  });
   // Phones write JPEGs with harmless warnings, which would otherwise count as failures.
-  const { data, info } = await sharp(picture, { autoOrient: true, failOn: 'error' })
-    .resize(within(IMAGE_SIDE))
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const encode = (side: number): Promise<Buffer> =>
-    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
-      .resize(within(side))
-      .webp({ quality: 84, effort: 2 })
-      .toBuffer();
-  const [image, thumbnail] = await Promise.all([encode(IMAGE_SIDE), encode(THUMBNAIL_SIDE)]);
-  return { image, thumbnail };
+  return sharp(picture, { autoOrient: true, failOn: 'error' })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .webp({ quality: 84, effort: 2 })
+    .toBuffer();
 }
 
 // Checked before sharp sees the file, which would also open SVG, TIFF and more.
@@ -62,7 +48,8 @@ async function renderChecked(file: Buffer): Promise<Renditions> {
   if (width * height > limits.photoPixels) {
     throw new Refusal('too_large', `Use a photo of at most ${limits.photoPixels / 1e6} megapixels`);
   }
-  return renderPhoto(file).catch(unreadable);
+  const image = await shrinkPicture(file, IMAGE_SIDE).catch(unreadable);
+  return { image, thumbnail: await shrinkPicture(image, THUMBNAIL_SIDE) };
 }
 
 let previous: Promise<unknown> = Promise.resolve();
