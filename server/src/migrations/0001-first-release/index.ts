@@ -2,6 +2,7 @@ import { type Migration, sql } from 'kysely';
 import { accounts } from './accounts';
 import { catalog } from './catalog';
 import { deliveries } from './deliveries';
+import { erasure } from './erasure';
 import { orders } from './orders';
 import { platform } from './platform';
 import { settlements } from './settlements';
@@ -15,6 +16,7 @@ const scripts = [
   stock,
   deliveries,
   settlements,
+  erasure,
   // Each script may use what the ones above it create.
 ];
 
