@@ -54,7 +54,11 @@ function buildRequest(
   }
   const isFile = body instanceof Uint8Array;
   headers.set('content-type', isFile ? 'application/octet-stream' : 'application/json');
-  return new Request(url, { method, headers, body: isFile ? body : JSON.stringify(body) });
+  return new Request(url, {
+    method,
+    headers,
+    body: isFile ? new Uint8Array(body) : JSON.stringify(body),
+  });
 }
 
 export function apiClient(origin: string, token?: string): ApiClient {

@@ -148,7 +148,10 @@ export function fixtures(site: Site): Fixtures {
       }
       if (to === 'out_for_delivery') return;
       const { handoverCode: code } = await customer.call('GET /orders/:id', { params });
-      await partner.call('POST /deliveries/:id/status', { params, body: { status: to, code } });
+      await partner.call('POST /deliveries/:id/status', {
+        params,
+        body: { status: 'delivered', code },
+      });
     },
   };
 }
