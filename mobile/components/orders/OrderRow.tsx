@@ -7,7 +7,7 @@ import { Card, Text } from '@/components/kit';
 import { useDates } from '@/hooks/use-dates';
 import { useMoney } from '@/hooks/use-money';
 
-import { orderSummary } from './order-text';
+import { countUnits, orderSummary } from './order-text';
 import { OrderPill } from './OrderPill';
 
 /** An order as its vendor sees it in a list. */
@@ -32,7 +32,7 @@ export function OrderRow({ order }: { order: Order }): ReactElement {
         <Text variant="label" numberOfLines={1}>
           {order.customerName}
         </Text>
-        <Text variant="caption">{orderSummary(order)}</Text>
+        <Text variant="caption">{orderSummary(order.number, countUnits(order.items))}</Text>
         <Text variant="caption">{dates.dateTime(order.createdAt)}</Text>
       </View>
       <View className="items-end gap-1">

@@ -10,7 +10,7 @@ import { photoSource } from '@/lib/api';
 import { hasEnded } from '@/lib/order-progress';
 import { t } from '@/lib/text';
 
-import { orderSummary } from './order-text';
+import { countUnits, orderSummary } from './order-text';
 import { OrderPill } from './OrderPill';
 
 /** Looks like a button, though the whole card is the control. */
@@ -48,7 +48,7 @@ export function PurchaseCard({ order }: { order: Order }): ReactElement {
           <Text color="ink" numberOfLines={2}>
             {others.length > 0 ? t('orders.andMore', { name, count: others.length }) : name}
           </Text>
-          <Text variant="caption">{orderSummary(order)}</Text>
+          <Text variant="caption">{orderSummary(order.number, countUnits(order.items))}</Text>
           <Text variant="caption">{dates.dateTime(order.createdAt)}</Text>
         </View>
         <Text variant="section">{money.format(order.total)}</Text>

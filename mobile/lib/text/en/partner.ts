@@ -9,6 +9,7 @@ export const partner = {
       'Customers follow their delivery on a map, so you need to allow location to go online. It is shared only during a delivery.',
     toShare:
       'The customer cannot see where you are. Allow location, and check that it is turned on.',
+    allow: 'Allow location',
     inBrowser: 'You can allow it in your browser’s settings for this site.',
     serviceTitle: 'Delivery in progress',
     serviceBody: 'The customer can see where you are until the delivery ends.',
@@ -26,6 +27,7 @@ export const partner = {
     decline: 'Decline',
     declineTitle: 'Decline this job?',
     declineMessage: 'It goes back to the operator, for another partner.',
+    declineConfirm: 'Yes, decline it',
     keep: 'Keep it',
   },
   active: {
@@ -54,6 +56,7 @@ export const partner = {
   handover: {
     title: 'Handover code',
     hint: 'Ask the customer for the 4-digit code in their app.',
+    code: 'Customer’s code',
     confirm: 'Confirm delivery',
     wrong_one: 'That code is not right. {{count}} try left.',
     wrong_other: 'That code is not right. {{count}} tries left.',
