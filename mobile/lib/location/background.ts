@@ -38,12 +38,12 @@ async function post(fix: Fix): Promise<void> {
 TaskManager.defineTask<{ locations?: Fix[] } | null>(TASK, async ({ data }) => {
   const fix = data?.locations?.at(-1);
   if (!fix) return;
-  inApp?.(toPosition(fix));
-  if (!inApp || AppState.currentState !== 'active') await post(fix);
+  if (inApp && AppState.currentState === 'active') inApp(toPosition(fix));
+  else await post(fix);
 });
 
 /**
- * Reports positions to `listener`, and posts them itself while the app is not in front. False
+ * Reports positions to `listener` while the app is in front, and otherwise posts them. False
  * where there are no background updates, as in Expo Go. Call it while the app is in front.
  */
 export async function startBackgroundUpdates(

@@ -9,22 +9,28 @@ import { watchPosition } from './watch';
 let stopInApp: (() => void) | undefined;
 let lastChange: Promise<unknown> = Promise.resolve();
 
-/** Sends the first position at once, and from then on the newest at every interval. */
+/** Sends a position at once, and then no more than one an interval: always the newest. */
 function pace(orderId: string): { offer: PositionListener; stop: () => void } {
-  let newest: Position | undefined;
-  let timer: ReturnType<typeof setInterval> | undefined;
+  let unsent: Position | undefined;
+  let pause: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
-  const send = (): void => newest && sendPosition({ orderId, ...newest });
+
+  function send(): void {
+    pause = undefined;
+    if (!unsent || stopped) return;
+    sendPosition({ orderId, ...unsent });
+    unsent = undefined;
+    pause = setTimeout(send, SHARING_INTERVAL_MS);
+  }
+
   return {
     offer(position) {
-      newest = position;
-      if (timer || stopped) return;
-      timer = setInterval(send, SHARING_INTERVAL_MS);
-      send();
+      unsent = position;
+      if (!pause) send();
     },
     stop() {
       stopped = true;
-      clearInterval(timer);
+      clearTimeout(pause);
     },
   };
 }
