@@ -35,6 +35,9 @@ export const limits = {
 
   importRows: 20_000,
   importBytes: 10 * MB,
+  importUnpackedBytes: 100 * MB,
+  importColumns: 500,
+  importPreviewHours: 24,
 
   signInCodeLength: 6,
   handoverCodeLength: 4,

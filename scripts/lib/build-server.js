@@ -20,7 +20,10 @@ export function buildServer() {
     const { build } = await import('esbuild');
     await build({
       absWorkingDir: root,
-      entryPoints: { marketplace: 'server/src/cli/main.ts' },
+      entryPoints: {
+        marketplace: 'server/src/cli/main.ts',
+        'sheet-reader': 'server/src/modules/imports/reader/sheet-reader.ts',
+      },
       outdir,
       bundle: true,
       // Chunks keep lazy imports lazy. They sit beside the entry, so `./web` is the same from all.

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import { accountRoutes, addressRoutes } from './accounts';
 import { catalogRoutes } from './catalog';
+import { importRoutes } from './imports';
 import { deliveryRoutes, orderRoutes, settlementRoutes } from './orders';
 import { stockRoutes } from './stock';
 import { systemRoutes } from './system';
@@ -14,6 +15,7 @@ export const routes = {
   ...addressRoutes,
   ...catalogRoutes,
   ...stockRoutes,
+  ...importRoutes,
   ...orderRoutes,
   ...deliveryRoutes,
   ...settlementRoutes,

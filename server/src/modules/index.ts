@@ -4,6 +4,7 @@ import { mountAddresses } from './addresses';
 import { mountCatalog } from './catalog';
 import { mountDeliveries } from './deliveries';
 import { mountGeo } from './geo';
+import { mountImports } from './imports';
 import { mountLive } from './live';
 import { mountOrders } from './orders';
 import { mountPayments } from './payments';
@@ -18,6 +19,7 @@ export const modules: ((api: Api) => void | Promise<void>)[] = [
   mountGeo,
   mountPhotos,
   mountStock,
+  mountImports,
   mountOrders,
   mountPayments,
   mountDeliveries,

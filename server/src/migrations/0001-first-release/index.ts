@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { catalog } from './catalog';
 import { deliveries } from './deliveries';
 import { erasure } from './erasure';
+import { imports } from './imports';
 import { orders } from './orders';
 import { platform } from './platform';
 import { settlements } from './settlements';
@@ -14,6 +15,7 @@ const scripts = [
   catalog,
   orders,
   stock,
+  imports,
   deliveries,
   settlements,
   erasure,

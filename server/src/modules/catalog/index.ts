@@ -1,2 +1,3 @@
-export { insertProducts, updateProducts } from './product-writes';
+export { listOwnProducts } from './own-products';
+export { insertProducts, nameKey, updateProducts } from './product-writes';
 export { mountCatalog } from './routes';

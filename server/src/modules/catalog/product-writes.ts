@@ -41,6 +41,10 @@ function withChanges<Base extends object>(base: Base, changes: object): Base {
   return { ...base, ...Object.fromEntries(given) };
 }
 
+export function nameKey(name: string): string {
+  return [...fold(name)].slice(0, 200).join('');
+}
+
 function toRow(product: Details): object {
   const { id, name, description, price, photos, tags, active, archived, sku, barcode } = product;
   return {
@@ -49,7 +53,7 @@ function toRow(product: Details): object {
     category_id: product.categoryId,
     compare_at: product.compareAt,
     low_stock_threshold: product.lowStockThreshold,
-    name_key: [...fold(name)].slice(0, 200).join(''),
+    name_key: nameKey(name),
     sku_key: sku && skuKey(sku),
     barcode_key: barcode && barcodeKey(barcode),
     words: searchVector(name, tags),

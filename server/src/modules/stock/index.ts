@@ -1,4 +1,5 @@
 export { writeBatch } from './batches';
+export { listMoves } from './history';
 export type { NewMove } from './ledger';
 export { lockProducts } from './locks';
 export {

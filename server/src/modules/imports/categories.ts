@@ -1,0 +1,35 @@
+import { type Category, fold } from '@marketplace/contract';
+import type { Db } from '../../platform/database';
+import { invalidField } from '../../platform/errors';
+
+export interface Categories {
+  /** By name or id, or by any part of a path such as "Food > Drinks". */
+  find(written: string): Category | undefined;
+  /** The seller's chosen default, else Other. */
+  fallback: Category;
+  other: Category;
+}
+
+const keyOf = (name: string): string => fold(name).replaceAll('&', 'and').replace(/\s/g, '');
+
+export function allCategories(db: Db): Promise<Category[]> {
+  return db.selectFrom('categories').selectAll().orderBy('sort').execute();
+}
+
+export async function loadCategories(db: Db, defaultId?: string): Promise<Categories> {
+  const all = await allCategories(db);
+  const byKey = new Map<string, Category>();
+  for (const category of all) byKey.set(keyOf(category.id), category);
+  for (const category of all) byKey.set(keyOf(category.name), category);
+  const other = all.find(({ id }) => id === 'other') ?? all.at(-1);
+  const fallback = defaultId ? all.find(({ id }) => id === defaultId) : other;
+  if (!other || !fallback) throw invalidField('categoryId', 'Choose a category from the list');
+  return {
+    fallback,
+    other,
+    find: (written) =>
+      [written, ...written.split(/[>,/]/).reverse()]
+        .map((part) => byKey.get(keyOf(part)))
+        .find(Boolean),
+  };
+}

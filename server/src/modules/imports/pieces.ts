@@ -1,0 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
+
+export const PIECE_SIZE = 1000;
+
+/** Gives a long list a piece at a time, and lets other requests run between the pieces. */
+export async function* inPieces<Item>(items: Item[]): AsyncGenerator<Item[]> {
+  for (let start = 0; start < items.length; start += PIECE_SIZE) {
+    yield items.slice(start, start + PIECE_SIZE);
+    await setImmediate();
+  }
+}
