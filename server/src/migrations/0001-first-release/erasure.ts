@@ -35,6 +35,7 @@ begin
   update products set archived = true, photos = '{}', description = '' where vendor_id = who;
   update stock_moves set note = null where vendor_id = who and note is not null;
   delete from photos where owner_id = who;
+  delete from imports where vendor_id = who;
 end $$;
 
 create function erase_user(who uuid) returns text language plpgsql as $$
