@@ -13,3 +13,15 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 require('@/lib/text');
+
+// A keychain that, like the real one, outlives the app's modules.
+jest.mock('expo-secure-store', () => {
+  const keychain = (globalThis.keychain ??= new Map());
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));

@@ -6,7 +6,7 @@ import { queryClient } from './client';
 /** Raise the number when replies change shape, so that old ones are not shown. */
 const STORAGE_KEY = 'server.cache.1';
 /** Android cannot read an entry past about 2 MB, and a character can take three bytes. */
-export const MAX_CACHE_CHARACTERS = 600_000;
+const MAX_CACHE_CHARACTERS = 600_000;
 const SAVE_DELAY_MS = 500;
 const PAGES_KEPT = 2;
 const NEVER_SAVED = /^GET \/(me$|config|geo|imports|exports|vendor\/count-sheet)/;

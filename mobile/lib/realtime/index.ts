@@ -13,6 +13,7 @@ import { createListeners } from '../listeners';
 import { onOnlineChange, probeServer } from '../network';
 import { refresh, refreshEverything } from '../query/refresh';
 import { readToken } from '../storage/token';
+import { loadSocketClient } from './socket-client';
 
 type Connection = Socket<ServerEvents, ClientEvents>;
 
@@ -106,7 +107,7 @@ export function connectRealtime(): () => void {
   }
 
   async function open(): Promise<void> {
-    const [{ io }, token] = await Promise.all([import('socket.io-client'), readToken()]);
+    const [{ io }, token] = await Promise.all([loadSocketClient(), readToken()]);
     if (closed || socket) return;
     socket = io(serverAddress(), { transports: ['websocket'], auth: { token }, forceNew: true });
     socket.on('connect', () => (wait = FIRST_RETRY_MS));
