@@ -25,3 +25,5 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+// The real icon sets state once its font has loaded, outside any test's control.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');

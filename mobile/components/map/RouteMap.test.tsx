@@ -12,12 +12,12 @@ function fakeMapbox() {
 
 function launch(token, mapbox = fakeMapbox) {
   jest.resetModules();
-  jest.useFakeTimers({ now: Date.parse('2026-01-01T12:00:30Z') });
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = token;
   const imported = jest.fn(mapbox);
   jest.doMock('@rnmapbox/maps', () => imported());
   const { render, fireEvent } = require('@testing-library/react-native/pure');
   const { createElement } = require('react');
+  jest.useFakeTimers({ now: Date.parse('2026-01-01T12:00:30Z') });
   const partner = { lat: 37.83, lng: -122.3, at: '2026-01-01T12:00:00Z' };
   const view = render(createElement(require('./RouteMap').RouteMap, { pickup, drop, partner }));
   return { view, imported, tell: (event) => fireEvent(view.getByTestId('tiled-map'), event) };
