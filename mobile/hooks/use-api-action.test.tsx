@@ -8,7 +8,9 @@ import { fakeServer, refusal, unreachable } from '@/testing/fake-server';
 import { useApiAction } from './use-api-action';
 import { useApiList } from './use-api-query';
 
-const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+const wrapper = ({ children }) => (
+  <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+);
 const settle = () => act(() => jest.advanceTimersByTimeAsync(10));
 
 function setUp(handler) {
@@ -20,7 +22,11 @@ function setUp(handler) {
   const { result } = renderHook(
     () => {
       const form = useForm({ defaultValues: { note: '' } });
-      return { form, list: useApiList('GET /stock-moves'), action: useApiAction('POST /stock-moves', { form }) };
+      return {
+        form,
+        list: useApiList('GET /stock-moves'),
+        action: useApiAction('POST /stock-moves', { form }),
+      };
     },
     { wrapper },
   );
@@ -63,7 +69,9 @@ test.each([
   [{ note: 'Too long' }, 'Too long', undefined],
   [{ kind: 'Unknown' }, undefined, 'Bad input'],
 ])('the refusal of %j shows in exactly one place', async (fields, onField, onForm) => {
-  const { result, save } = setUp(() => refusal(400, { code: 'invalid', message: 'Bad input', fields }));
+  const { result, save } = setUp(() =>
+    refusal(400, { code: 'invalid', message: 'Bad input', fields }),
+  );
   await save('a');
   expect(result.current.form.getFieldState('note').error?.message).toBe(onField);
   expect(result.current.action.formError?.message).toBe(onForm);

@@ -31,7 +31,10 @@ const toast = () => useOverlayStore.getState().toast;
 function start(permission, user) {
   jest.clearAllMocks();
   hideToast();
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: permission, granted: permission === 'granted' });
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: permission,
+    granted: permission === 'granted',
+  });
   useSession.setState({ user: userNamed('ana', user) });
   const server = fakeServer({ 'POST /devices': () => ({}), 'DELETE /devices': () => ({}) });
   renderHook(useNotices);
@@ -44,7 +47,9 @@ test('the install is registered, and Android gets its channel before the prompt'
   expect(server.calls[0].body).toEqual({ token: await installId(), platform: Platform.OS });
   const [prompted] = Notifications.requestPermissionsAsync.mock.invocationCallOrder;
   const channels = Notifications.setNotificationChannelAsync.mock.invocationCallOrder;
-  expect(channels.filter((made) => made < prompted)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  expect(channels.filter((made) => made < prompted)).toHaveLength(
+    Platform.OS === 'android' ? 1 : 0,
+  );
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 

@@ -14,7 +14,9 @@ async function launch(handlers = {}) {
   storage.__INTERNAL_MOCK_STORAGE__ = disk;
   const server = require('@/testing/fake-server').fakeServer(handlers);
   const session = require('./session');
-  const cart = require('./user-store').createUserStore({ name: 'cart', version: 1 }, () => ({ lines: 0 }));
+  const cart = require('./user-store').createUserStore({ name: 'cart', version: 1 }, () => ({
+    lines: 0,
+  }));
   await session.restoreSession();
   return {
     ...session,
@@ -52,9 +54,13 @@ test('a restart with no network keeps the user, the cart and the cache', async (
 
 test('the token is only in the keychain, readable while the phone is locked', async () => {
   await signedInWithCart();
-  expect(require('expo-secure-store').setItemAsync).toHaveBeenCalledWith('session.token', 'secret', {
-    keychainAccessible: 'after-first-unlock',
-  });
+  expect(require('expo-secure-store').setItemAsync).toHaveBeenCalledWith(
+    'session.token',
+    'secret',
+    {
+      keychainAccessible: 'after-first-unlock',
+    },
+  );
   expect(JSON.stringify(disk)).not.toContain('secret');
 });
 
@@ -114,10 +120,15 @@ test('a wrong password, also a 401, does not sign out', async () => {
 test('the saved cache has no handover code, few pages, and the newest answers that fit', async () => {
   const { queryClient } = await signedInWithCart();
   for (let id = 0; id < 10; id += 1) {
-    queryClient.setQueryData(['GET /products/:id', { id }], 'x'.repeat(100_000), { updatedAt: id + 1 });
+    queryClient.setQueryData(['GET /products/:id', { id }], 'x'.repeat(100_000), {
+      updatedAt: id + 1,
+    });
   }
   queryClient.setQueryData(['GET /orders/:id', {}], { number: 7, handoverCode: '4821' });
-  queryClient.setQueryData(['GET /stores', {}, 'pages'], { pages: [1, 2, 3], pageParams: [1, 2, 3] });
+  queryClient.setQueryData(['GET /stores', {}, 'pages'], {
+    pages: [1, 2, 3],
+    pageParams: [1, 2, 3],
+  });
   await jest.advanceTimersByTimeAsync(1000);
 
   const restored = (await launch()).queryClient;

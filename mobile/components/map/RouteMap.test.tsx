@@ -7,7 +7,11 @@ const drop = { line1: '9 Hill Rd', city: 'Berkeley', lat: 37.87, lng: -122.26 };
 function fakeMapbox() {
   const mapbox = { setAccessToken: jest.fn(async () => {}), setTelemetryEnabled: jest.fn() };
   const parts = ['Camera', 'LineLayer', 'MapView', 'MarkerView', 'ShapeSource'];
-  return { __esModule: true, default: mapbox, ...Object.fromEntries(parts.map((name) => [name, name])) };
+  return {
+    __esModule: true,
+    default: mapbox,
+    ...Object.fromEntries(parts.map((name) => [name, name])),
+  };
 }
 
 function launch(token, mapbox = fakeMapbox) {
@@ -60,8 +64,28 @@ test.each([
 
 test.each([
   ['one point', [pickup], [{ x: 150, y: 100 }]],
-  ['north and south', [{ lat: 0, lng: 0 }, { lat: 1, lng: 0 }], [{ x: 150, y: 164 }, { x: 150, y: 36 }]],
-  ['the date line', [{ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 }], [{ x: 36, y: 100 }, { x: 264, y: 100 }]],
+  [
+    'north and south',
+    [
+      { lat: 0, lng: 0 },
+      { lat: 1, lng: 0 },
+    ],
+    [
+      { x: 150, y: 164 },
+      { x: 150, y: 36 },
+    ],
+  ],
+  [
+    'the date line',
+    [
+      { lat: 0, lng: 179.5 },
+      { lat: 0, lng: -179.5 },
+    ],
+    [
+      { x: 36, y: 100 },
+      { x: 264, y: 100 },
+    ],
+  ],
 ])('the drawing fits %s', (_, points, pixels) => {
   expect(points.map(fitProjection(points, 300, 200))).toEqual(pixels);
 });

@@ -10,7 +10,11 @@ beforeEach(() => {
 
 test('a call carries its params, query, body, token and retry key', async () => {
   const server = fakeServer({ 'POST /stock-batches/a%2Fb/undo': () => ({ batchId: 'c' }) });
-  const reply = await request('POST /stock-batches/:id/undo', { params: { id: 'a/b' }, body: {}, retryKey: 'key' });
+  const reply = await request('POST /stock-batches/:id/undo', {
+    params: { id: 'a/b' },
+    body: {},
+    retryKey: 'key',
+  });
   expect(reply).toEqual({ batchId: 'c' });
   expect(server.calls[0]).toMatchObject({
     body: {},
@@ -19,7 +23,12 @@ test('a call carries its params, query, body, token and retry key', async () => 
 });
 
 test('a refusal keeps its code, message, fields and details', async () => {
-  const body = { code: 'too_many_requests', message: 'Wait', retryAfter: 9, fields: { phone: 'No' } };
+  const body = {
+    code: 'too_many_requests',
+    message: 'Wait',
+    retryAfter: 9,
+    fields: { phone: 'No' },
+  };
   fakeServer({ 'GET /me': () => refusal(429, body) });
   const error = await request('GET /me').catch((thrown) => thrown);
   expect([error.code, error.message, error.refused]).toEqual(['too_many_requests', 'Wait', true]);

@@ -9,9 +9,19 @@ jest.mock('expo-location', () => ({
 }));
 
 test.each([
-  ['a fix', 'granted', async () => ({ coords: { latitude: 1, longitude: 2 } }), { status: 'found', position: { lat: 1, lng: 2 } }],
+  [
+    'a fix',
+    'granted',
+    async () => ({ coords: { latitude: 1, longitude: 2 } }),
+    { status: 'found', position: { lat: 1, lng: 2 } },
+  ],
   ['a refusal', 'denied', undefined, { status: 'denied' }],
-  ['location services off', 'granted', () => Promise.reject(new Error('off')), { status: 'unavailable' }],
+  [
+    'location services off',
+    'granted',
+    () => Promise.reject(new Error('off')),
+    { status: 'unavailable' },
+  ],
   ['a fix that never comes', 'granted', () => new Promise(() => {}), { status: 'unavailable' }],
 ])('%s', async (_, status, fix, expected) => {
   jest.useFakeTimers();

@@ -12,7 +12,9 @@ jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'camera' }] })),
-  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'a' }, { uri: 'b' }, { uri: 'c' }] })),
+  launchImageLibraryAsync: jest.fn(async () => ({
+    assets: [{ uri: 'a' }, { uri: 'b' }, { uri: 'c' }],
+  })),
   getPendingResultAsync: jest.fn(),
 }));
 

@@ -39,7 +39,12 @@ beforeEach(async () => {
   jest.useFakeTimers();
   fakeServer({ 'GET /health': () => ({ ok: true }) });
   server.removeAllListeners();
-  mockSocket = { on: server.on.bind(server), emit: jest.fn(), connect: jest.fn(), disconnect: jest.fn() };
+  mockSocket = {
+    on: server.on.bind(server),
+    emit: jest.fn(),
+    connect: jest.fn(),
+    disconnect: jest.fn(),
+  };
   close = connectRealtime();
   await settle();
   connect();
