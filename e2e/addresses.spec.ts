@@ -51,11 +51,15 @@ test('with location denied, a typed town is looked up and never guessed', async 
   await button(page, 'Save address').click();
   await expect(page.getByText('No town has that name')).toBeVisible();
 
+  await field(page, 'Town').fill('New York');
+  await button(page, 'Save address').click();
+  await expect(button(page, /^New York City/)).toBeVisible();
+
   await field(page, 'Town').fill('portland');
   await button(page, 'Save address').click();
-  await expect(page.getByText('Several towns have this name')).toBeVisible();
+  await expect(page.getByText('Which town do you mean')).toBeVisible();
   await checkScreen(page, 'address-namesakes');
-  await button(page, /^Portland (Maine|ME),/).click();
+  await button(page, /^Portland Maine,/).click();
   const saved = await save();
   expect(saved.approximate).toBe(true);
   expect(saved.lng).toBeCloseTo(-70.3, 0);

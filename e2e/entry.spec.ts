@@ -16,7 +16,7 @@ const heading = (page, name) => page.getByRole('heading', { name });
 
 test('the chosen role is kept until it is changed', async ({ page }) => {
   await page.goto('/');
-  await expect(heading(page, 'What would you like to do?')).toBeVisible();
+  await expect(heading(page, 'What brings you here?')).toBeVisible();
   await checkScreen(page, 'entry-roles');
   await button(page, /^Deliver/).click();
   await expect(heading(page, 'Sign in to deliver')).toBeVisible();

@@ -35,7 +35,7 @@ test('signing out returns to the role picker and leaves nothing behind', async (
   await page.getByRole('tab', { name: 'Account' }).click();
   await signOut(page);
 
-  await expect(page.getByRole('heading', { name: 'What would you like to do?' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'What brings you here?' })).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(/Imani|Alder|session\.token/);

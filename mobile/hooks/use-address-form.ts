@@ -7,7 +7,7 @@ import type * as z from 'zod';
 
 import { type ApiError, request } from '@/lib/api';
 import type { Point } from '@/lib/location/position';
-import { inSameArea, townsNamed } from '@/lib/location/towns';
+import { findTowns, inSameArea } from '@/lib/location/towns';
 import { t } from '@/lib/text';
 
 const writtenAddress = addressInput.omit({ lat: true, lng: true, approximate: true });
@@ -20,7 +20,7 @@ export interface AddressForm {
   form: UseFormReturn<WrittenAddress>;
   pin: Pin | null;
   pinMoved: boolean;
-  /** The towns to choose from, when the typed name fits several. */
+  /** The towns to choose from, when the typed name does not settle it. */
   namesakes: Place[];
   lookingUp: boolean;
   lookupError: ApiError | null;
@@ -53,7 +53,7 @@ export function useAddressForm(initial: Partial<AddressInput>, phone: string): A
   const [namesakes, setNamesakes] = useState<Place[]>([]);
   const pin = movedPin ?? pinOf(initial);
   const lookup = useMutation({
-    mutationFn: (city: string) => townsNamed(city, phone, pin ?? undefined),
+    mutationFn: (city: string) => findTowns(city, phone, pin ?? undefined),
   });
 
   function settle(next: Pin): void {
@@ -83,11 +83,12 @@ export function useAddressForm(initial: Partial<AddressInput>, phone: string): A
         save({ ...written, line2: written.line2 || null, lat, lng, approximate });
       if (pin?.city === written.city) return finish(pin);
       lookup.mutate(written.city, {
-        onSuccess: (towns) => {
-          const found = pinFor(written.city, towns);
+        onSuccess: ({ named, similar }) => {
+          const found = pinFor(written.city, named);
+          const towns = [...named, ...similar];
           setNamesakes(found ? [] : towns);
           if (found) return finish(found);
-          const message = t(towns.length > 0 ? 'addresses.severalTowns' : 'addresses.noTowns');
+          const message = t(towns.length > 0 ? 'addresses.whichTown' : 'addresses.noTowns');
           form.setError('city', { message }, { shouldFocus: true });
         },
       });

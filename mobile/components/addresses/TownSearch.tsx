@@ -6,7 +6,6 @@ import { useDebounce } from 'use-debounce';
 
 import { ErrorNotice, SearchPill, SettingRow, Text } from '@/components/kit';
 import { useApiQuery } from '@/hooks/use-api-query';
-import { countryName } from '@/lib/countries';
 import type { Point } from '@/lib/location/position';
 import { t } from '@/lib/text';
 
@@ -25,7 +24,7 @@ export function TownList({ towns, onChoose }: TownChoice & { towns: Place[] }): 
           key={`${town.city} ${town.lat} ${town.lng}`}
           icon="location-outline"
           label={town.city}
-          detail={[town.region, countryName(town.country)].filter(Boolean).join(', ')}
+          detail={[town.region, town.country].filter(Boolean).join(', ')}
           onPress={() => onChoose(town)}
         />
       ))}

@@ -3,7 +3,7 @@ import { limits } from '@marketplace/contract/limits';
 import { fold } from '@marketplace/contract/matching';
 
 import { request } from '../api';
-import { dialCode } from '../countries';
+import { countries } from '../countries';
 import type { Point } from './position';
 
 /** About 30 km north to south. A suburb's name is then only another name for the pin's place. */
@@ -13,11 +13,24 @@ export function inSameArea(a: Point, b: Point): boolean {
   return Math.hypot(a.lat - b.lat, a.lng - b.lng) < SAME_AREA_DEGREES;
 }
 
-/** The towns that a typed name can mean. Those in the country of the person's phone come alone. */
-export async function townsNamed(name: string, phone: string, near?: Point): Promise<Place[]> {
+export interface TownMatches {
+  /** Towns of exactly that name. */
+  named: Place[];
+  /** Towns whose names only begin that way: "New York City" for "New York". */
+  similar: Place[];
+}
+
+const MOST_SIMILAR = 6;
+
+/** When some of the towns are in the country of the person's phone, the others are left out. */
+export async function findTowns(name: string, phone: string, near?: Point): Promise<TownMatches> {
   const query = { q: name, lat: near?.lat, lng: near?.lng, limit: limits.maxPageSize };
   const { items } = await request('GET /geo/search', { query });
-  const named = items.filter((town) => fold(town.city) === fold(name));
-  const atHome = named.filter((town) => phone.startsWith(dialCode(town.country) || '?'));
-  return atHome.length > 0 ? atHome : named;
+  const home = Object.values(countries).filter(({ dial }) => phone.startsWith(dial));
+  const atHome = items.filter((town) => home.some((country) => country.name === town.country));
+  const towns = atHome.length > 0 ? atHome : items;
+  const hasName = (town: Place): boolean => fold(town.city) === fold(name);
+  const named = towns.filter(hasName);
+  if (named.length > 0) return { named, similar: [] };
+  return { named, similar: [...items.filter(hasName), ...towns].slice(0, MOST_SIMILAR) };
 }

@@ -7,7 +7,7 @@ export const addresses = {
   emptyMessage: 'Add the places where you want your orders delivered.',
   search: 'Search for a town',
   noTowns: 'No town has that name. Check the spelling, or try a larger town nearby.',
-  severalTowns: 'Several towns have this name. Choose yours below.',
+  whichTown: 'Which town do you mean? Choose it below.',
   useLocation: 'Use my location',
   locationDenied: 'Location is turned off for this app. Enter the address by hand.',
   locationUnavailable: 'Your position could not be found. Enter the address by hand.',

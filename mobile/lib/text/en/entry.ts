@@ -1,6 +1,6 @@
 export const entry = {
   greeting: 'Local stores, delivered',
-  roleTitle: 'What would you like to do?',
+  roleTitle: 'What brings you here?',
   roleSubtitle: 'You can change this later by signing out.',
   roles: {
     customer: { name: 'Shop', detail: 'Order from stores near you', title: 'Sign in to shop' },
