@@ -62,8 +62,11 @@ test('a changed price and a withdrawn product are shown, and need a second confi
     [oil, 1],
     [salt, 1],
   ]);
-  await vendor.call('PATCH /vendor/products/:id', { params: oil, body: { price: 1250 } });
-  await vendor.call('DELETE /vendor/products/:id', { params: salt });
+  await vendor.call('PATCH /vendor/products/:id', {
+    params: { id: oil.id },
+    body: { price: 1250 },
+  });
+  await vendor.call('DELETE /vendor/products/:id', { params: { id: salt.id } });
 
   await checkOut(phone);
   const sheet = phone.getByRole('dialog');
@@ -141,7 +144,10 @@ test("Order again refills the cart at today's price and stock, and says so", asy
   const customer = await market.customer();
   const order = await market.order(customer, [[eggs, 3]]);
   await market.advance(order, 'delivered', { customer, vendor, partner: await market.partner() });
-  await vendor.call('PATCH /vendor/products/:id', { params: eggs, body: { price: 450 } });
+  await vendor.call('PATCH /vendor/products/:id', {
+    params: { id: eggs.id },
+    body: { price: 450 },
+  });
 
   const phone = await openAs(customer, `/shop/order/${order.id}`);
   await button(phone, 'Order again').click();
