@@ -26,27 +26,32 @@ function CartLineRow({ line }: { line: CartLine }): ReactElement {
   const { productId, name, qty, priceSnapshot, stock } = line;
   return (
     <View className="border-b border-field pb-1">
-      <Tappable
-        onPress={() => router.push(`/shop/product/${productId}`)}
-        className="flex-row gap-3"
-      >
-        <Picture uri={photoSource(line.photo, 'thumb')?.uri} className="h-16 w-16 rounded-lg" />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption">{t('cart.each', { price: format(priceSnapshot) })}</Text>
-          {line.onSale ? (
-            <StockBadge product={{ stock, storeOpen: true }} />
-          ) : (
-            <StatePill tone="danger" label={t('cart.unavailable')} />
-          )}
-        </View>
-        <Text variant="section" weight="bold">
-          {format(priceSnapshot * qty)}
-        </Text>
-      </Tappable>
-      <View className="-mr-2 flex-row items-center justify-between pl-[72px]">
+      <View className="-mr-3 flex-row">
+        <Tappable
+          onPress={() => router.push(`/shop/product/${productId}`)}
+          className="flex-1 flex-row gap-3"
+        >
+          <Picture uri={photoSource(line.photo, 'thumb')?.uri} className="h-16 w-16 rounded-lg" />
+          <View className="flex-1 gap-0.5">
+            <Text variant="label" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption">{t('cart.each', { price: format(priceSnapshot) })}</Text>
+            {line.onSale ? (
+              <StockBadge product={{ stock, storeOpen: true }} />
+            ) : (
+              <StatePill tone="danger" label={t('cart.unavailable')} />
+            )}
+          </View>
+        </Tappable>
+        <IconButton
+          icon="trash-outline"
+          color="link"
+          label={t('cart.remove', { name })}
+          onPress={() => removeLine(line)}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center pl-[72px]">
         <Stepper
           label={name}
           value={qty}
@@ -55,12 +60,9 @@ function CartLineRow({ line }: { line: CartLine }): ReactElement {
           disabled={!line.onSale || stock === 0}
           onChange={(next) => setLineQty(productId, next)}
         />
-        <IconButton
-          icon="trash-outline"
-          color="link"
-          label={t('cart.remove', { name })}
-          onPress={() => removeLine(line)}
-        />
+        <Text variant="section" weight="bold" className="grow text-right">
+          {format(priceSnapshot * qty)}
+        </Text>
       </View>
     </View>
   );

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import { Chip, SideScroll } from '@/components/kit';
 import { useCategories } from '@/hooks/catalog/use-categories';
+
+/** How much of the row stays in view before the current chip. */
+const LEAD_IN = 120;
 
 interface CategoryChipsProps {
   currentId?: string;
@@ -11,19 +14,26 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ currentId, onChoose }: CategoryChipsProps): ReactElement {
   const categories = useCategories();
+  const row = useRef<ScrollView>(null);
+  const reveal = (id: string, { nativeEvent }: LayoutChangeEvent): void => {
+    if (id !== currentId) return;
+    row.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LEAD_IN), animated: false });
+  };
+
   // The row keeps its height while it loads, so the page under it does not jump.
   return (
     <View className="min-h-11">
-      <SideScroll>
+      <SideScroll ref={row}>
         {categories.map(({ id, name }) => (
-          <Chip
-            key={id}
-            onDark
-            role={currentId ? 'radio' : 'button'}
-            label={name}
-            selected={id === currentId}
-            onPress={() => onChoose(id)}
-          />
+          <View key={id} onLayout={(event) => reveal(id, event)}>
+            <Chip
+              onDark
+              role={currentId ? 'radio' : 'button'}
+              label={name}
+              selected={id === currentId}
+              onPress={() => onChoose(id)}
+            />
+          </View>
         ))}
       </SideScroll>
     </View>

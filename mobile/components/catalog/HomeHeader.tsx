@@ -12,7 +12,7 @@ export function HomeHeader(): ReactElement {
   return (
     <GradientHeader title={name ? t('catalog.hello', { name }) : t('catalog.welcome')}>
       <Tappable
-        onPress={() => router.navigate('/shop/search')}
+        onPress={() => router.navigate('/shop/search?typing=1')}
         className="min-h-11 flex-row items-center gap-2 rounded-full bg-surface px-4"
       >
         <Icon name="search" size={18} color="ink-soft" />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import type { ChoiceProps } from './Select';
@@ -48,9 +48,16 @@ export function Chip({
 }
 
 /** Scrolls sideways from edge to edge, inside a parent with the usual 16 of padding. */
-export function SideScroll({ children }: { children: ReactNode }): ReactElement {
+export function SideScroll({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       tabIndex={0}
       showsHorizontalScrollIndicator={false}

@@ -4,11 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { ProductList } from '@/components/catalog/ProductList';
 import { hasFilters, SearchFilters, type Filters } from '@/components/catalog/SearchFilters';
 import { GradientHeader, Screen, SearchPill } from '@/components/kit';
+import { useFocusOnRequest } from '@/hooks/catalog/use-focus-on-request';
 import { useSearchText } from '@/hooks/catalog/use-search-text';
 import { t } from '@/lib/text';
 
 export default function SearchRoute(): ReactElement {
   const { text, setText, q } = useSearchText();
+  const input = useFocusOnRequest();
   const [filters, setFilters] = useState<Filters>({});
   const { store, ...others } = filters;
   const clearFilters = { label: t('catalog.filters.clear'), onPress: () => setFilters({}) };
@@ -19,7 +21,7 @@ export default function SearchRoute(): ReactElement {
         <GradientHeader title={t('catalog.tabs.search')}>
           <SearchPill
             light
-            autoFocus
+            ref={input}
             label={t('catalog.searchProducts')}
             maxLength={limits.searchText}
             value={text}
