@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AmountRow, Panel, Picture, SectionTitle, Text } from '@/components/kit';
+import { AmountRow, Panel, Picture, SectionTitle } from '@/components/kit';
 import { useConfig } from '@/hooks/use-config';
 import { useMoney } from '@/hooks/use-money';
 import { photoSource } from '@/lib/api';

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/lib/text';
 import { IconButton } from './Button';
@@ -15,6 +15,20 @@ interface SheetProps {
   /** Turn off when the content is a list that scrolls by itself. */
   scroll?: boolean;
   children: ReactNode;
+}
+
+/** Rises while the scrim fades in. The modal's own slide would drag the scrim along with it. */
+function Rise({ children }: { children: ReactNode }): ReactElement {
+  const [translateY] = useState(() => new Animated.Value(120));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const rise = Animated.timing(translateY, { toValue: 0, duration: 200, useNativeDriver });
+    rise.start();
+    return () => rise.stop();
+  }, [translateY]);
+  return (
+    <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>{children}</Animated.View>
+  );
 }
 
 export function Sheet({
@@ -44,23 +58,27 @@ export function Sheet({
             onPress={onClose}
             style={{ flexGrow: 1, minHeight: top + 48 }}
           />
-          <View
-            className="w-full max-w-xl shrink self-center rounded-t-3xl bg-surface"
-            style={{ paddingBottom: bottom }}
-          >
-            <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-              <Heading variant="subtitle" numberOfLines={2} className="flex-1">
-                {title}
-              </Heading>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <Rise>
+            <View
+              className="w-full max-w-xl shrink self-center rounded-t-3xl bg-surface"
+              style={{ paddingBottom: bottom }}
+            >
+              <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+                <Heading variant="subtitle" numberOfLines={2} className="flex-1">
+                  {title}
+                </Heading>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+              {scroll ? (
+                <ScrollArea className="gap-4 px-4 pb-4 pt-1">{children}</ScrollArea>
+              ) : (
+                children
+              )}
+              {footer ? (
+                <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
+              ) : null}
             </View>
-            {scroll ? (
-              <ScrollArea className="gap-4 px-4 pb-4 pt-1">{children}</ScrollArea>
-            ) : (
-              children
-            )}
-            {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
-          </View>
+          </Rise>
         </View>
       </KeyboardAvoidingView>
       <Overlays />
