@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
+import { serverProgram } from '../scripts/lib/build-server.js';
 import { settingNames } from '../server/src/platform/settings';
 
 export type Env = Record<string, string | undefined>;
@@ -26,14 +26,10 @@ export interface CommandLine {
   start(mode: 'demo' | 'serve'): Promise<ServerProcess>;
 }
 
-const FROM_SOURCE = [
-  '--import=tsx',
-  fileURLToPath(new URL('../server/src/cli/main.ts', import.meta.url)),
-];
 const ADDRESS = /https?:\/\/127\.0\.0\.1:\d+/;
 
-/** Runs `marketplace` in child processes that see no setting but the given ones. */
-export function commandLine(settings: Env, nodeArgs = FROM_SOURCE): CommandLine {
+/** Runs the built `marketplace` in child processes that see no setting but the given ones. */
+export function commandLine(settings: Env, nodeArgs = [serverProgram]): CommandLine {
   const unset = Object.fromEntries(settingNames.map((name) => [name, undefined]));
   const env = { ...process.env, ...unset, PORT: '0', ...settings };
 

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
+import { buildServer } from '../../scripts/lib/build-server.js';
 import { startPostgres } from '../../test-support/postgres';
 import { migrate, openDatabase } from '../src/platform/database';
 
@@ -12,8 +13,9 @@ declare module 'vitest' {
   }
 }
 
-/** Migrates one database for the whole run; tests take copies of it. */
+/** Builds the command for tests that run it, and migrates one database, which tests copy. */
 export default async function setup(project: TestProject): Promise<() => Promise<void>> {
+  await buildServer();
   const folder = await mkdtemp(join(tmpdir(), 'marketplace-test-'));
   const cluster = project.name === 'postgres' ? await startPostgres() : undefined;
   const teardown = async (): Promise<void> => {

@@ -11,8 +11,9 @@ import { restoreBackup } from '../../src/cli/backup/restore';
 import { migrations } from '../../src/migrations';
 import { appliedMigrations, type Db, openDatabase } from '../../src/platform/database';
 import { blankDatabase, freshDatabase, onPostgres } from '../database';
+import { unbalancedProducts } from '../ledger';
 import { sharedMarket } from '../market';
-import { deploy, LEDGER_FAULTS } from './deployment';
+import { deploy } from './deployment';
 
 const AWKWARD_NAME = `Crème "brûlée" \\N {a,b} 🍮`;
 
@@ -55,7 +56,7 @@ test('a backup taken among checkouts restores, whole, into an embedded database 
   expect(Buffer.from(await photoAt(restored.url))).toEqual(Buffer.from(await photoAt(server.url)));
   const [last] = (await sameCustomer.call('GET /orders')).items;
   expect((await restored.order(sameCustomer, [[product, 1]])).number).toBeGreaterThan(last!.number);
-  expect(await target.sql(LEDGER_FAULTS)).toEqual([]);
+  expect(await unbalancedProducts(target)).toEqual([]);
   await expect(target.sql('DELETE FROM stock_moves')).rejects.toThrow(/cannot be changed/);
 }, 180_000);
 

@@ -67,16 +67,3 @@ export async function deploy(settings: Env = {}, given?: TestDatabase): Promise<
     },
   };
 }
-
-/** Lists the products whose figures differ from their moves, or from their open orders. */
-export const LEDGER_FAULTS = `
-  SELECT p.id FROM products p,
-    LATERAL (SELECT coalesce(sum(on_hand_delta), 0) AS on_hand, coalesce(sum(delta), 0) AS stock,
-               coalesce(sum(committed_delta), 0) AS committed
-             FROM stock_moves WHERE product_id = p.id) moves,
-    LATERAL (SELECT coalesce(sum((item ->> 'qty')::int), 0) AS qty
-             FROM orders, jsonb_array_elements(items) item
-             WHERE item ->> 'productId' = p.id::text
-               AND status IN ('placed', 'accepted', 'preparing', 'ready')) held
-  WHERE (p.on_hand, p.stock, p.committed, p.committed)
-    <> (moves.on_hand, moves.stock, moves.committed, held.qty)`;

@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { buildApp } from '../../app';
-import { demoBanner, seedDemo } from '../../demo';
 import { createContext } from '../../platform/context';
 import { migrate } from '../../platform/database';
 import { type Mode, readSettings } from '../../platform/settings';
@@ -25,7 +24,8 @@ export async function runServer(mode: Mode): Promise<void> {
     await migrate(database);
     await claimDatabase(database.db, settings);
     const context = createContext(settings, database);
-    if (settings.demo) await seedDemo(context);
+    const demo = settings.demo ? await import('../../demo') : undefined;
+    await demo?.seedDemo(context);
 
     const app = await buildApp(context, {
       webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined,
@@ -43,7 +43,7 @@ export async function runServer(mode: Mode): Promise<void> {
       database.answerRequests?.((request) => performTask(database, request));
       const stopped = stopSignal();
       app.log.info({ url, database: database.kind }, 'ready');
-      if (settings.demo) console.log(demoBanner(url));
+      if (demo) console.log(demo.demoBanner(url));
       app.log.info({ signal: await stopped }, 'stopping');
     } finally {
       await drain(app);
