@@ -15,10 +15,11 @@ const MAX_SOCKET_PATH_BYTES = 100;
 const CLAIM_ATTEMPTS = 5;
 const onWindows = process.platform === 'win32';
 
-type Reply = { result: unknown } | { error: string } | { busy: true };
+type Reply = { result: unknown } | { error: string };
 
 export interface FolderLock {
-  answerRequests(handler: RequestHandler): void;
+  /** With no handler, callers are turned away before they have sent anything. */
+  answerRequests(handler?: RequestHandler): void;
   release(): Promise<void>;
 }
 
@@ -122,23 +123,27 @@ async function firstLine(socket: Socket): Promise<string | undefined> {
   return undefined;
 }
 
+async function replyTo(line: string, answer: RequestHandler): Promise<Reply> {
+  try {
+    return { result: (await answer(JSON.parse(line))) ?? null };
+  } catch (error) {
+    return { error: (error as Error).message };
+  }
+}
+
 export async function lockFolder(dataDir: string): Promise<FolderLock> {
   await mkdir(socketFolder(dataDir), { recursive: true, mode: 0o700 });
   await chmod(socketFolder(dataDir), 0o700);
   let handler: RequestHandler | undefined;
 
-  async function replyTo(line: string): Promise<Reply> {
-    if (!handler) return { busy: true };
-    try {
-      return { result: (await handler(JSON.parse(line))) ?? null };
-    } catch (error) {
-      return { error: (error as Error).message };
-    }
-  }
-
   async function serve(socket: Socket): Promise<void> {
-    const line = await firstLine(socket.on('error', () => {}));
-    if (line !== undefined) socket.write(`${JSON.stringify(await replyTo(line))}\n`);
+    socket.on('error', () => {});
+    const answer = handler;
+    if (answer) {
+      socket.write('ready\n');
+      const line = await firstLine(socket);
+      if (line !== undefined) socket.write(`${JSON.stringify(await replyTo(line, answer))}\n`);
+    }
     socket.destroySoon();
   }
 
@@ -151,7 +156,7 @@ export async function lockFolder(dataDir: string): Promise<FolderLock> {
   throw new FolderInUseError(dataDir);
 }
 
-/** Undefined when no process has the folder open, or the one that has takes no requests yet. */
+/** Undefined when no process has the folder open, or the one that has takes no requests. */
 export async function askFolderHolder(
   dataDir: string,
   request: unknown,
@@ -159,7 +164,8 @@ export async function askFolderHolder(
   const socket = await dialHolder(dataDir).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'ENOENT') throw error;
   });
-  if (!socket) return undefined;
+  // Nothing is sent before the greeting, so up to here it is safe for the caller to try again.
+  if (!socket || (await firstLine(socket)) === undefined) return undefined;
   socket.write(`${JSON.stringify(request)}\n`);
   const line = await firstLine(socket);
   socket.destroy();
@@ -168,5 +174,5 @@ export async function askFolderHolder(
   }
   const reply = JSON.parse(line) as Reply;
   if ('error' in reply) throw new Error(reply.error);
-  return 'result' in reply ? reply : undefined;
+  return reply;
 }
