@@ -9,6 +9,11 @@ test('the cart changes, undoes a removal and survives a restart', async ({ marke
   await expect(button(phone, 'Increase Rice')).toBeDisabled();
   await button(phone, 'Remove Rice').click();
   await expect(shown(phone, 'Your cart is empty')).toBeVisible();
+  await expect(async () => {
+    const undo = await button(phone, 'Undo').boundingBox();
+    const checkout = await button(phone, 'Checkout').boundingBox();
+    expect(undo.y + undo.height, 'the toast clears the button').toBeLessThan(checkout.y);
+  }).toPass();
   await button(phone, 'Undo').click();
   await phone.reload();
   await expect(quantityOf(phone, 'Rice')).toHaveText('3');

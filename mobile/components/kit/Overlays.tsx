@@ -6,6 +6,8 @@ import { t } from '@/lib/text';
 import { hideToast, useOverlayStore, type Toast } from '@/stores/overlays';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useFooterReach } from './PinnedFooter';
+import { TAB_BAR_HEIGHT } from './tabs';
 import { Tappable } from './Tappable';
 import { Heading, Text } from './Text';
 
@@ -17,13 +19,16 @@ const TOAST_ICONS = {
   danger: { name: 'alert-circle', color: 'ground' },
 } as const;
 
-/** Clears the tab bar or a pinned button. */
-const TOAST_LIFT = 84;
+const TOAST_MARGIN = 8;
 
 const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
-function ToastBanner({ toast }: { toast: Toast }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+function ToastBanner({ toast, atTop }: { toast: Toast; atTop: boolean }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const footerReach = useFooterReach((footer) => footer.reach);
+  const place = atTop
+    ? { top: top + TOAST_MARGIN }
+    : { bottom: Math.max(footerReach, bottom + TAB_BAR_HEIGHT) + TOAST_MARGIN };
   const { message, action, tone = 'neutral' } = toast;
 
   useEffect(() => {
@@ -34,10 +39,7 @@ function ToastBanner({ toast }: { toast: Toast }): ReactElement {
   }, [toast]);
 
   return (
-    <View
-      className="absolute inset-x-3 items-center"
-      style={[styles.passThrough, { bottom: bottom + TOAST_LIFT }]}
-    >
+    <View className="absolute inset-x-3 items-center" style={[styles.passThrough, place]}>
       <View
         role="status"
         aria-live="polite"
@@ -108,7 +110,7 @@ const useMountedHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
  * Shows toasts and questions. The root layout mounts one and so does each open sheet, since
  * nothing outside a native modal can draw over it. The one mounted last does the showing.
  */
-export function Overlays(): ReactElement | null {
+export function Overlays({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
   const id = useId();
   const inFront = useMountedHosts((state) => state.ids.at(-1) === id);
   const toast = useOverlayStore((state) => state.toast);
@@ -121,7 +123,7 @@ export function Overlays(): ReactElement | null {
   if (!inFront) return null;
   return (
     <>
-      {toast && <ToastBanner toast={toast} />}
+      {toast && <ToastBanner toast={toast} atTop={inSheet} />}
       <QuestionDialog />
     </>
   );

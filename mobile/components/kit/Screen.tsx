@@ -3,6 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, type ColorName } from '@/constants/tokens';
+import { PinnedFooter } from './PinnedFooter';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface ScreenProps {
@@ -31,11 +32,7 @@ export function Screen({
       <View className="flex-1" style={{ paddingBottom: footer ? 0 : paddingBottom }}>
         {children}
       </View>
-      {footer ? (
-        <View className="border-t border-line bg-surface" style={{ paddingBottom }}>
-          <View className="gap-2 px-4 py-3">{footer}</View>
-        </View>
-      ) : null}
+      {footer ? <PinnedFooter paddingBottom={paddingBottom}>{footer}</PinnedFooter> : null}
     </KeyboardAvoidingView>
   );
 }

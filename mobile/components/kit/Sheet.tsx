@@ -81,7 +81,7 @@ export function Sheet({
           </Rise>
         </View>
       </KeyboardAvoidingView>
-      <Overlays />
+      <Overlays inSheet />
     </Modal>
   );
 }

@@ -4,7 +4,7 @@ import { colors } from '@/constants/tokens';
 import { fontFamily } from '@/lib/fonts';
 import { Icon, type IconName } from './Icon';
 
-const TAB_BAR_HEIGHT = 58;
+export const TAB_BAR_HEIGHT = 58;
 
 type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
 

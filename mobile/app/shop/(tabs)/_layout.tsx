@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { tabOptions, useTabBarOptions } from '@/components/kit';
 import { unitCount } from '@/lib/cart/lines';
@@ -7,7 +7,8 @@ import { t } from '@/lib/text';
 import { useCartStore } from '@/stores/cart';
 
 export default function ShopTabs(): ReactElement {
-  const units = useCartStore((cart) => unitCount(cart.lines));
+  // A new badge renders the whole navigator, so the tapped control is drawn first.
+  const units = useDeferredValue(useCartStore((cart) => unitCount(cart.lines)));
   return (
     <Tabs screenOptions={useTabBarOptions()}>
       <Tabs.Screen name="index" options={tabOptions(t('catalog.tabs.home'), 'home')} />
