@@ -55,9 +55,16 @@ export function totalsOf(
   return { stores, subtotal, fees: stores * deliveryFee, total: subtotal + stores * deliveryFee };
 }
 
-/** Changes each line; one that is left with no units goes. */
-function revise(lines: CartLine[], change: (line: CartLine) => Partial<CartLine>): CartLine[] {
-  return lines.map((line) => ({ ...line, ...change(line) })).filter((line) => line.qty > 0);
+type Revision = Partial<CartLine> | null;
+
+/** A line left with no units goes. An untouched one stays the same object, and is not redrawn. */
+function revise(lines: CartLine[], change: (line: CartLine) => Revision): CartLine[] {
+  return lines
+    .map((line) => {
+      const changes = change(line);
+      return changes ? { ...line, ...changes } : line;
+    })
+    .filter((line) => line.qty > 0);
 }
 
 /** Holds `qty` of the product at its present price, or as many as the limits allow. */
@@ -94,7 +101,7 @@ export function withProduct(
 
 export function withQty(lines: CartLine[], productId: string, qty: number): CartLine[] {
   return revise(lines, (line) =>
-    line.productId === productId ? { qty: Math.min(qty, mostOf(line.stock)) } : {},
+    line.productId === productId ? { qty: Math.min(qty, mostOf(line.stock)) } : null,
   );
 }
 
@@ -112,8 +119,8 @@ export function withAvailability(lines: CartLine[], products: Product[]): CartLi
   });
 }
 
-function mendFor(line: CartLine, problem: CheckoutProblem): Partial<CartLine> {
-  if (problem.productId !== line.productId) return {};
+function mendFor(line: CartLine, problem: CheckoutProblem): Revision {
+  if (problem.productId !== line.productId) return null;
   if (problem.code === 'price_changed')
     return { priceSnapshot: problem.price ?? line.priceSnapshot };
   const stock = problem.code === 'out_of_stock' ? (problem.available ?? 0) : 0;
