@@ -28,7 +28,7 @@ type Arguments<Key extends ReadKey> =
     : [input: ApiInput<Key>, options?: ReadOptions];
 
 type ListKey = { [Key in ReadKey]: RouteReply<Key> extends Page<unknown> ? Key : never }[ReadKey];
-type ItemOf<Key extends ListKey> = RouteReply<Key> extends Page<infer Item> ? Item : never;
+export type ItemOf<Key extends ListKey> = RouteReply<Key> extends Page<infer Item> ? Item : never;
 
 export type ApiQuery<Data> = UseQueryResult<Data>;
 export type ApiList<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>> & { items: Item[] };

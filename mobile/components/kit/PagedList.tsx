@@ -1,6 +1,6 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { t } from '@/lib/text';
 import { ErrorNotice, Notice } from './Notice';
 import { EmptyState, LoadingState, QueryPlaceholder, type EmptyStateProps } from './States';
@@ -20,6 +20,22 @@ interface PagedListProps<Item> {
   padding?: number;
   /** Refreshes what the header shows, along with the list. */
   onRefresh?: () => Promise<unknown>;
+  onRowsInView?: (first: number, last: number) => void;
+}
+
+type ViewableHandler = FlatListProps<unknown>['onViewableItemsChanged'];
+
+/** A list keeps the handler that it was first given, so this one never changes. */
+function useRowsInView(onRows: PagedListProps<unknown>['onRowsInView']): ViewableHandler {
+  const latest = useRef(onRows);
+  useEffect(() => {
+    latest.current = onRows;
+  });
+  const [handler] = useState<ViewableHandler>((): ViewableHandler => ({ viewableItems }) => {
+    const rows = viewableItems.flatMap(({ index }) => index ?? []);
+    if (rows.length > 0) latest.current?.(Math.min(...rows), Math.max(...rows));
+  });
+  return onRows && handler;
 }
 
 /** Says why the rows on screen may be old. */
@@ -46,11 +62,13 @@ export function PagedList<Item>({
   gap = 12,
   padding = 16,
   onRefresh,
+  onRowsInView,
 }: PagedListProps<Item>): ReactElement {
   const { data } = query;
   const items = data?.pages.flatMap((page) => page.items) ?? [];
   const stale = data !== undefined && (query.isPaused || query.isRefetchError);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const onViewableItemsChanged = useRowsInView(onRowsInView);
   const cell = {
     width: `${100 / columns}%`,
     paddingHorizontal: gap / 2,
@@ -83,6 +101,7 @@ export function PagedList<Item>({
       ListEmptyComponent={data ? <EmptyState {...empty} /> : <QueryPlaceholder query={query} />}
       ListFooterComponent={<NextPageState query={query} />}
       ListFooterComponentStyle={fullWidth}
+      onViewableItemsChanged={onViewableItemsChanged}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       initialNumToRender={8 / columns}

@@ -3,13 +3,15 @@ import { useDebounce } from 'use-debounce';
 
 const DEBOUNCE_MS = 300;
 
-/** `text` follows each key; `q` is what to ask the server once typing pauses. */
-export function useSearchText(): {
+export interface SearchText {
   text: string;
   setText: (text: string) => void;
   q: string | undefined;
-} {
+}
+
+/** `text` follows each key; `q` is what to ask the server once typing pauses or is cleared. */
+export function useSearchText(): SearchText {
   const [text, setText] = useState('');
   const [settled] = useDebounce(text.trim(), DEBOUNCE_MS);
-  return { text, setText, q: settled || undefined };
+  return { text, setText, q: (text && settled) || undefined };
 }

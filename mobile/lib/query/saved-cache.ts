@@ -9,7 +9,7 @@ const STORAGE_KEY = 'server.cache.1';
 const MAX_CACHE_CHARACTERS = 600_000;
 const SAVE_DELAY_MS = 500;
 const PAGES_KEPT = 2;
-const NEVER_SAVED = /^GET \/(me$|config|geo|imports|exports|vendor\/count-sheet)/;
+const NEVER_SAVED = /^POST |^GET \/(me$|config|geo|imports|exports|vendor\/count-sheet)/;
 
 type SavedQuery = DehydratedState['queries'][number];
 

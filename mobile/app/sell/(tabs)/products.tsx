@@ -1,0 +1,1 @@
+export { OwnProducts as default } from '@/components/vendor/OwnProducts';

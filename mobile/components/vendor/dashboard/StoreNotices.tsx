@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Notice, OfflineNotice } from '@/components/kit';
+import { RefusedTap } from '@/components/stock/QuickMoveBar';
+import { useApiQuery } from '@/hooks/use-api-query';
+import { t } from '@/lib/text';
+
+import { firstProduct } from '../first-product';
+
+/** Whatever stands between the store and its next order. */
+export function StoreNotices(): ReactElement {
+  const store = useApiQuery('GET /vendor/store').data;
+  const someProduct = useApiQuery('GET /vendor/products', { query: { limit: 1 } }).data;
+  return (
+    <>
+      <OfflineNotice />
+      <RefusedTap />
+      {store?.isOpen === false && (
+        <Notice
+          tone="waiting"
+          icon="moon"
+          title={t('dashboard.closedTitle')}
+          message={t('dashboard.closedMessage')}
+          action={{
+            label: t('dashboard.closedAction'),
+            onPress: () => router.navigate('/sell/profile'),
+          }}
+        />
+      )}
+      {someProduct?.items.length === 0 && <Notice {...firstProduct} />}
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { VendorProduct } from '@marketplace/contract';
+import type { ReactElement } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import {
+  Button,
+  ErrorNotice,
+  FieldError,
+  goBack,
+  Header,
+  OfflineNotice,
+  ScrollScreen,
+  useLeaveGuard,
+} from '@/components/kit';
+import { useApiAction } from '@/hooks/use-api-action';
+import { useMoney } from '@/hooks/use-money';
+import { useOnline } from '@/hooks/use-online';
+import { usePhotoUploads } from '@/hooks/stock/use-photo-uploads';
+import {
+  blankProductForm,
+  editedFields,
+  type ParsedProduct,
+  type ProductForm,
+  productFormOf,
+  productFormSchema,
+} from '@/lib/stock/product-form';
+import { t } from '@/lib/text';
+import { showToast } from '@/stores/overlays';
+
+import { ArchiveButton, ArchivedNotice } from './ArchiveControls';
+import { PhotoField } from './PhotoField';
+import { ProductFields } from './ProductFields';
+
+const LIST = '/sell/products';
+
+interface ProductEditorProps {
+  /** Left out for a new product. */
+  product?: VendorProduct;
+  /** A scanned code that a new product starts with. */
+  barcode?: string;
+}
+
+export function ProductEditor({ product, barcode = '' }: ProductEditorProps): ReactElement {
+  const { currency } = useMoney();
+  const online = useOnline();
+  const saved = product ? productFormOf(product, currency) : { ...blankProductForm, barcode };
+  const form = useForm<ProductForm, unknown, ParsedProduct>({
+    resolver: zodResolver(productFormSchema(currency)),
+    // Fields that were not touched follow the product if it changes elsewhere.
+    values: saved,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const { control } = form;
+  const { dirtyFields, errors } = useFormState({ control });
+
+  const photos = useWatch({ control, name: 'photos' });
+  const setPhotos = (urls: string[]): void => form.setValue('photos', urls, { shouldDirty: true });
+  const uploads = usePhotoUploads(photos.length, (url) =>
+    setPhotos([...form.getValues('photos'), url]),
+  );
+  const uploading = uploads.uploads.length > 0;
+
+  const allowLeaving = useLeaveGuard(Object.keys(dirtyFields).length > 0 || uploading);
+  const leave = (): void => {
+    allowLeaving();
+    goBack(LIST);
+  };
+  const onSuccess = ({ name }: VendorProduct): void => {
+    showToast({ message: t('products.editor.saved', { name }), tone: 'success' });
+    leave();
+  };
+  const create = useApiAction('POST /vendor/products', { form, onSuccess });
+  const update = useApiAction('PATCH /vendor/products/:id', { form, onSuccess });
+  const { error, isPending } = product ? update : create;
+
+  const save = (parsed: ParsedProduct): void => {
+    if (!product) return create.mutate({ body: parsed });
+    const body = editedFields(saved, form.getValues(), parsed);
+    if (Object.keys(body).length === 0) leave();
+    else update.mutate({ params: { id: product.id }, body });
+  };
+
+  return (
+    <ScrollScreen
+      header={
+        <Header
+          back={LIST}
+          title={t(product ? 'products.editor.editTitle' : 'products.editor.newTitle')}
+          subtitle={product?.name ?? t('products.editor.newSubtitle')}
+        />
+      }
+      footer={
+        <>
+          <OfflineNotice />
+          {Object.keys(errors).length > 0 ? (
+            <FieldError message={t('products.editor.checkFields')} />
+          ) : (
+            online && <ErrorNotice error={error} />
+          )}
+          <View className="flex-row gap-3">
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              className="flex-1"
+              onPress={() => goBack(LIST)}
+            />
+            <Button
+              label={t(uploading ? 'products.photos.waiting' : 'common.save')}
+              className="flex-1"
+              busy={isPending}
+              disabled={!online || uploading}
+              onPress={() => void form.handleSubmit(save)()}
+            />
+          </View>
+        </>
+      }
+    >
+      {product?.archived && <ArchivedNotice product={product} />}
+      <PhotoField photos={photos} onChange={setPhotos} uploads={uploads} />
+      <ProductFields form={form} product={product} />
+      {product && !product.archived && <ArchiveButton product={product} onArchived={leave} />}
+    </ScrollScreen>
+  );
+}
