@@ -1,5 +1,6 @@
 import { button, openTab, shown } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { signOut } from '../support/entry-steps';
 import { atTheStore, orderOnTheRoad, placedOrder } from './steps';
 
 test('a declined job goes back to the operator', async ({ market, openAs }) => {
@@ -106,7 +107,6 @@ test('a partner changes their name and vehicle, and signs out', async ({ market,
   expect(await partner.call('GET /partner/profile')).toMatchObject({ vehicle: 'car' });
   await checkScreen(phone, 'partner-profile');
 
-  await button(phone, 'Sign out').click();
-  await button(phone.getByRole('dialog'), 'Sign out').click();
+  await signOut(phone);
   await expect(shown(phone, 'What brings you here?')).toBeVisible();
 });

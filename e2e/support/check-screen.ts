@@ -6,6 +6,8 @@ const PHONES = [
   { width: 360, height: 740 },
   { width: 390, height: 844 },
 ];
+/** Map markers glide by script, which the browser does not count among its animations. */
+const SCRIPTED_MOTION_MS = 800;
 
 /** Runs in the page. The app's views clip what overflows, so the page's own width tells nothing. */
 function findCutOff(): string[] {
@@ -46,7 +48,10 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
     await page.setViewportSize(size);
     await expect.poll(() => page.evaluate(animationsHaveEnded)).toBe(true);
     const folder = process.env.SCREENSHOT_DIR;
-    if (folder) await page.screenshot({ path: join(folder, `${name}-${size.width}.png`) });
+    if (folder) {
+      await page.waitForTimeout(SCRIPTED_MOTION_MS);
+      await page.screenshot({ path: join(folder, `${name}-${size.width}.png`) });
+    }
     await expect
       .poll(() => page.evaluate(findCutOff), { message: `${name}: cut off at ${size.width} wide` })
       .toEqual([]);

@@ -50,7 +50,9 @@ export function lintConfig(root) {
     {
       // Metro, Babel and Jest load their settings and mocks as CommonJS.
       files: ['mobile/**/*.js', ...TEST_FILES.map((pattern) => ['mobile/**', pattern])],
-      languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+      languageOptions: {
+        globals: { __dirname: 'readonly', globalThis: 'readonly', jest: 'readonly' },
+      },
       rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
     architectureRules(root),

@@ -15,12 +15,13 @@ const PAY_TONES: Record<PayStatus, Tone> = {
 };
 
 function PayPill({ order }: { order: Order }): ReactElement {
-  const { payStatus } = order;
-  return hasEnded(order) && (payStatus === 'pending' || payStatus === 'failed') ? (
-    <StatePill label={t('orders.payment.notCharged')} tone="neutral" />
-  ) : (
-    <StatePill label={t(`orders.payment.status.${payStatus}`)} tone={PAY_TONES[payStatus]} />
-  );
+  const { payStatus, payMethod } = order;
+  const isUnpaid = payStatus === 'pending' || payStatus === 'failed';
+  if (isUnpaid && hasEnded(order))
+    return <StatePill label={t('orders.payment.notCharged')} tone="neutral" />;
+  if (isUnpaid && payMethod === 'cod')
+    return <StatePill label={t('orders.payment.atTheDoor')} tone="neutral" />;
+  return <StatePill label={t(`orders.payment.status.${payStatus}`)} tone={PAY_TONES[payStatus]} />;
 }
 
 export function OrderAmounts({ order }: { order: Order }): ReactElement {

@@ -17,7 +17,7 @@ function PickUp({ job }: { job: Delivery }): ReactElement {
   const isReady = nextStatuses(job.orderStatus, 'partner').includes('picked_up');
   return (
     <>
-      {!isReady && <Notice tone="waiting" message={t('partner.active.notReady')} />}
+      {!isReady && <Notice icon="time" message={t('partner.active.notReady')} />}
       <Button
         icon="bag-check-outline"
         label={t('partner.active.pickedUp')}

@@ -63,6 +63,7 @@ export const orders = {
     cod: 'Cash on delivery',
     online: 'Online payment',
     status: { pending: 'Not paid yet', paid: 'Paid', failed: 'Declined', refunded: 'Refunded' },
+    atTheDoor: 'Due at the door',
     notCharged: 'Not charged',
     refund: '{{amount}} was refunded',
     payNow: 'Pay now',

@@ -17,7 +17,7 @@ export const partner = {
   jobs: {
     subtitle: 'Assigned to you',
     empty: 'No jobs assigned',
-    emptyHint: 'Stay online. A job appears here the moment it is assigned to you.',
+    emptyHint: 'A job appears here the moment it is assigned to you.',
     busy: 'Finish your active delivery before you accept another.',
     openActive: 'Open delivery',
     drop: 'To {{city}}',
