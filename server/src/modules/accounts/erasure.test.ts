@@ -57,6 +57,8 @@ async function peopleWithAPast() {
   await vendor.call('POST /stock-moves', {
     body: { kind: 'received', note: marks.vendor, lines: [{ productId: product.id, delta: 1 }] },
   });
+  const sheet = Buffer.from(`Name,Price,Description\nTea,4.50,${marks.vendor}\n`);
+  await vendor.call('POST /imports', { body: sheet } as never);
 
   const checkout = {
     retryKey: randomUUID(),
