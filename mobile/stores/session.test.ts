@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- each launch needs fresh modules */
 import { config, refusal, unreachable, userNamed } from '@/testing/fake-server';
 
 const ana = userNamed('ana');
@@ -107,6 +106,14 @@ test.each([
   const app = await launch();
   await app.signIn({ token: 'new', user }, config);
   expect(app.cart.getState().lines).toBe(lines);
+  expect(app.queryClient.getQueryData(['GET /orders', {}])).toBeUndefined();
+});
+
+test("when the token turns out to be someone else's, nothing of the saved user remains", async () => {
+  const app = await signedInWithCart();
+  app.syncSession({ user: userNamed('ben', { role: 'vendor' }) });
+  await jest.advanceTimersByTimeAsync(0);
+  expect([app.areaOf(app.state()), app.cart.getState().lines]).toEqual(['sell', 0]);
   expect(app.queryClient.getQueryData(['GET /orders', {}])).toBeUndefined();
 });
 

@@ -84,8 +84,13 @@ export async function signIn({ token, user }: SignedIn, config: MarketConfig): P
 
 /** Takes what the server now says about the user and the marketplace. */
 export function syncSession({ user, config }: { user?: User; config?: MarketConfig }): void {
-  if (user && user.uid === useSession.getState().user?.uid) update({ user });
+  const current = useSession.getState();
   if (config) update({ config });
+  if (!user || !current.user || !current.config) return;
+  if (user.uid === current.user.uid) return update({ user });
+  // Browser tabs share their storage, so the saved token can be another tab's user's.
+  void queryClient.resetQueries();
+  void begin(user, config ?? current.config);
 }
 
 /** Works offline too: the device forgets everything whether or not the server was told. */

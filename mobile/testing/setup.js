@@ -16,7 +16,7 @@ require('@/lib/text');
 
 // A keychain that, like the real one, outlives the app's modules.
 jest.mock('expo-secure-store', () => {
-  const keychain = (globalThis.keychain ??= new Map());
+  const keychain = (global.keychain ??= new Map());
   return {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
     getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),

@@ -37,10 +37,15 @@ function AddressEntry({ address, onEdit }: { address: Address; onEdit: () => voi
 
   return (
     <Card className="gap-1 pb-2 pl-4 pr-2 pt-4">
-      <Text variant="section">{label}</Text>
+      <View className="flex-row items-start gap-2 pr-2">
+        <Text variant="section" className="flex-1">
+          {label}
+        </Text>
+        {address.approximate && <StatePill label={t('addresses.approximate')} tone="neutral" />}
+      </View>
       <Text className="pr-2">{addressLines(address)}</Text>
       <View className="flex-row items-center">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-1 flex-row items-center">
           {address.isDefault ? (
             <View>
               <StatePill label={t('addresses.default')} tone="success" />
@@ -54,11 +59,6 @@ function AddressEntry({ address, onEdit }: { address: Address; onEdit: () => voi
               busy={change.isPending}
               onPress={() => change.mutate({ params: { id }, body: { isDefault: true } })}
             />
-          )}
-          {address.approximate && (
-            <View>
-              <StatePill label={t('addresses.approximate')} tone="neutral" />
-            </View>
           )}
         </View>
         <IconButton

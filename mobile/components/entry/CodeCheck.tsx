@@ -42,46 +42,46 @@ export function CodeCheck({ role, phone, resendAt }: CodeCheckProps): ReactEleme
   const { error } = verify;
   const wrongCode = error?.code === 'wrong_code';
 
+  if (error?.code === 'not_approved') {
+    return (
+      <EntryFrame title={t('entry.refusedTitle')} subtitle={phone} back="/sign-in">
+        <Notice tone="danger" title={error.message} message={t('entry.refusedHelp')} />
+        <Button label={t('entry.otherNumber')} onPress={() => goBack('/sign-in')} />
+      </EntryFrame>
+    );
+  }
+
   return (
     <EntryFrame
       title={t('entry.codeTitle')}
       subtitle={t('entry.codeSubtitle', { phone })}
       back="/sign-in"
     >
-      {error?.code === 'not_approved' ? (
-        <>
-          <Notice tone="danger" message={error.message} />
-          <Button label={t('entry.otherNumber')} onPress={() => goBack('/sign-in')} />
-        </>
-      ) : (
-        <>
-          <CodeEntry
-            label={t('entry.code')}
-            length={limits.signInCodeLength}
-            value={code}
-            error={wrongCode ? error.message : undefined}
-            disabled={!online}
-            onChange={setCode}
-            onComplete={submit}
-          />
-          <OfflineNotice />
-          {online && <ErrorNotice error={(wrongCode ? null : error) ?? resend.error} />}
-          <Button
-            label={t('entry.verify')}
-            busy={verify.isPending}
-            disabled={!online || code.length < limits.signInCodeLength}
-            onPress={() => submit(code)}
-          />
-          <Button
-            label={seconds > 0 ? t('entry.resendIn', { seconds }) : t('entry.resend')}
-            variant="link"
-            size="small"
-            busy={resend.isPending}
-            disabled={seconds > 0}
-            onPress={() => resend.mutate({ body: { phone } })}
-          />
-        </>
-      )}
+      <CodeEntry
+        label={t('entry.code')}
+        length={limits.signInCodeLength}
+        value={code}
+        error={wrongCode ? error.message : undefined}
+        disabled={!online}
+        onChange={setCode}
+        onComplete={submit}
+      />
+      <OfflineNotice />
+      {online && <ErrorNotice error={(wrongCode ? null : error) ?? resend.error} />}
+      <Button
+        label={t('entry.verify')}
+        busy={verify.isPending}
+        disabled={!online || code.length < limits.signInCodeLength}
+        onPress={() => submit(code)}
+      />
+      <Button
+        label={seconds > 0 ? t('entry.resendIn', { seconds }) : t('entry.resend')}
+        variant="link"
+        size="small"
+        busy={resend.isPending}
+        disabled={seconds > 0}
+        onPress={() => resend.mutate({ body: { phone } })}
+      />
       <DemoHint role={role} />
     </EntryFrame>
   );

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Mapbox is loaded once a launch */
 import { fitProjection } from './projection';
 
 const pickup = { line1: '1 Market St', city: 'Oakland', lat: 37.8, lng: -122.27 };

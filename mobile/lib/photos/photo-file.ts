@@ -1,9 +1,10 @@
-import { File } from 'expo-file-system';
 import type { ImagePickerAsset } from 'expo-image-picker';
+
+import { fileSize } from '../files/file-size';
 
 /** Android's `fileSize` is that of the original, not of the compressed copy that is sent. */
 export function sizeOf(photo: ImagePickerAsset): number {
-  return new File(photo.uri).size;
+  return fileSize(photo.uri);
 }
 
 /** React Native's FormData streams a file that is described this way. */

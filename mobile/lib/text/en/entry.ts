@@ -29,6 +29,8 @@ export const entry = {
   resend: 'Resend code',
   resendIn: 'Resend code in {{seconds, number}} s',
   resent: 'A new code is on its way.',
+  refusedTitle: 'Partners only',
+  refusedHelp: 'The marketplace’s operator registers and approves delivery partners.',
   otherNumber: 'Use another number',
   vendorSubtitle: 'Use the e-mail address of your store.',
   password: 'Password',
