@@ -34,7 +34,6 @@ export const common = {
   offline: "You're offline",
   offlineHint: 'This will load as soon as you are connected again.',
   loadFailed: 'This could not be loaded',
-  refreshFailed: 'This could not be updated.',
   unexpected: 'Something went wrong. Please try again.',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here has not been saved.',
