@@ -81,6 +81,7 @@ describe('a script', () => {
     await database.listen('bell', heard, vi.fn());
     await lookUp();
     await run(`DEALLOCATE ALL; UNLISTEN *; SET TimeZone = 'Asia/Tokyo'; SET search_path = nowhere`);
+    await run('SET SESSION AUTHORIZATION pg_monitor');
     expect(await lookUp()).toEqual([{ id: 'bakery' }]);
     expect(await market.sql('SHOW TimeZone')).toEqual([{ TimeZone: 'UTC' }]);
     await run(`NOTIFY bell, 'rung'`);
