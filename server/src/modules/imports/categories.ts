@@ -1,6 +1,9 @@
 import { type Category, fold } from '@marketplace/contract';
 import type { Db } from '../../platform/database';
 import { invalidField } from '../../platform/errors';
+import { excerpt } from './reader/grid';
+
+const MOST_NAMED = 3;
 
 export interface Categories {
   /** By name or id, or by any part of a path such as "Food > Drinks". */
@@ -10,7 +13,7 @@ export interface Categories {
   other: Category;
 }
 
-const keyOf = (name: string): string => fold(name).replaceAll('&', 'and').replace(/\s/g, '');
+const keyOf = (name: string): string => fold(name).replaceAll('&', 'and').replace(/[\s\p{P}]/gu, '');
 
 export function allCategories(db: Db): Promise<Category[]> {
   return db.selectFrom('categories').selectAll().orderBy('sort').execute();
@@ -32,4 +35,15 @@ export async function loadCategories(db: Db, defaultId?: string): Promise<Catego
         .map((part) => byKey.get(keyOf(part)))
         .find(Boolean),
   };
+}
+
+/** Names the categories that new products will not keep. */
+export function categoryWarnings(written: string[], categories: Categories): string[] {
+  const unknown = [...new Set(written)].filter((name) => !categories.find(name));
+  if (unknown.length === 0) return [];
+  const named = unknown.slice(0, MOST_NAMED).map((name) => `"${excerpt(name)}"`);
+  const more = unknown.length > MOST_NAMED ? ` and ${unknown.length - MOST_NAMED} more` : '';
+  return [
+    `The marketplace has no category ${named.join(', ')}${more}. Those products go to ${categories.fallback.name}`,
+  ];
 }

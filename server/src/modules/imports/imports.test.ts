@@ -30,6 +30,9 @@ describe('applying', () => {
     const shown = await preview(vendor, file, { categoryId: 'drinks' });
     const counts = { new: 2, changed: 1, unchanged: 0, skipped: 1 };
     expect(shown).toMatchObject({ counts, notedRows: 1, appliedBefore: null });
+    expect(shown.warnings).toEqual([
+      'The marketplace has no category "Nonsense". Those products go to Drinks',
+    ]);
     expect(shown.rows[0]).toMatchObject({ row: 2, productId: tea.id });
     expect([shown.rows[0]?.before, shown.rows[0]?.after]).toEqual([
       { price: 1000, onHand: 10 },

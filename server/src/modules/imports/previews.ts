@@ -15,7 +15,7 @@ import type { Db } from '../../platform/database';
 import { when } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
 import { readCursor, toPage } from '../../platform/paging';
-import { loadCategories } from './categories';
+import { categoryWarnings, loadCategories } from './categories';
 import { loadKnownProducts } from './known-products';
 import { inPieces } from './pieces';
 import { countRows, planRows } from './plan';
@@ -68,8 +68,12 @@ export async function previewImport(
   const known = await loadKnownProducts(db, vendorId, readable);
   const rows = await planRows(sheet.rows, known, categories);
   const fileHash = createHash('sha256').update(bytes).digest();
+  const newCategories = sheet.rows.flatMap(({ category }, index) =>
+    category && rows[index]?.status === 'new' ? [category] : [],
+  );
   return {
     ...sheet,
+    warnings: [...sheet.warnings, ...categoryWarnings(newCategories, categories)],
     id: await savePreview(db, vendorId, fileHash, rows),
     counts: countRows(rows),
     notedRows: rows.filter(({ notes }) => notes.length > 0).length,

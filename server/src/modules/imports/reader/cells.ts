@@ -77,11 +77,20 @@ export class CellReader {
 
   text(field: ImportField): string | undefined {
     const text = cellText(this.cell(field));
+    if (!text) return undefined;
     if (!fields.isStorable(text)) return this.fault(field, 'has a character that cannot be saved');
     if (this.rules.layout.source !== 'ours' && SPREADSHEET_ERROR.test(text)) {
       return this.fault(field, 'is a spreadsheet error');
     }
     return unguardText(text).trim() || undefined;
+  }
+
+  /** Text for one line: breaks, tabs and no-break spaces become plain spaces. */
+  line(field: ImportField): string | undefined {
+    const text = this.text(field);
+    if (!text || this.rules.layout.source === 'ours') return text;
+    if (/[\r\n]/.test(text)) this.note(field, 'has several lines, which are joined');
+    return text.replace(/[\p{Cc}\u00a0]+/gu, ' ').trim();
   }
 
   /** Our export holds plain text, even where that looks like HTML. */
@@ -140,9 +149,10 @@ export class CellReader {
   }
 
   flag(field: ImportField): boolean | undefined {
+    if (this.isBlank(field)) return undefined;
     const word = fold(cellText(this.cell(field)));
     if (yesWords.includes(word) || noWords.includes(word)) return yesWords.includes(word);
-    return this.isBlank(field) ? undefined : this.fault(field, 'is neither yes nor no');
+    return this.fault(field, 'is neither yes nor no');
   }
 
   note(field: ImportField, remark: string): void {

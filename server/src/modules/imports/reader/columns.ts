@@ -118,6 +118,10 @@ export function readLayout(header: Line, body: Line[], choices: ColumnChoices): 
       warnings.push(`No name, SKU or barcode was found among the headers in row ${header.row}`);
     }
   }
+  const nameHeader = headers[columns.name ?? -1] ?? '';
+  if (!('name' in choices) && /description/i.test(nameHeader)) {
+    warnings.push(`There is no name column, so "${nameHeader}" is used as the name`);
+  }
   const isOurs = find(fieldHeaders.exportedOnHand).length > 0 || columns.id !== undefined;
   return { headers, columns, source: isOurs ? 'ours' : source, warnings, find };
 }

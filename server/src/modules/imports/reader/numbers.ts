@@ -26,6 +26,8 @@ export function currencyIn(cell: Cell): string | undefined {
 }
 
 function withoutDecoration(cell: Cell): { negative: boolean; bare: string } {
+  // Nearly every cell has none, and a file can have 100,000 of them.
+  if (typeof cell === 'string' && PLAIN.test(cell)) return { negative: false, bare: cell };
   const text = cellText(cell)
     .slice(0, LONGEST_NUMBER)
     .normalize('NFKC')
@@ -58,7 +60,7 @@ function split(bare: string): { whole: string; fraction: string; mark?: Mark } |
 /** The decimal mark that these cells prove, unless they prove none or both. */
 export function provenMark(cells: Cell[]): Mark | undefined {
   const marks = new Set<Mark | undefined>();
-  for (const cell of cells) {
+  for (const cell of new Set(cells)) {
     if (typeof cell !== 'string' || !/[.,]/.test(cell)) continue;
     const { bare } = withoutDecoration(cell);
     if (!EITHER_WAY.test(bare)) marks.add(split(bare)?.mark);

@@ -19,7 +19,7 @@ export interface SheetRow {
 }
 
 function readName(cells: CellReader, options: string[]): string | undefined {
-  const title = cells.text('name');
+  const title = cells.line('name');
   if (!title) return undefined;
   const name = options.length > 0 ? `${title} - ${options.join(' / ')}` : title;
   if (name.length < limits.nameMin || name.length > limits.nameMax || !fields.isStorable(name)) {
@@ -69,7 +69,8 @@ export function readRows(header: Line, body: Line[], rules: SheetRules): SheetRo
   const width = Math.max(headerWidth, usualWidth(body));
 
   function readActive(cells: CellReader, line: Line): boolean | undefined {
-    if (noWords.includes(fold(cellText(line.cells[status ?? -1] ?? '')))) return false;
+    const word = status === undefined ? '' : fold(cellText(line.cells[status] ?? ''));
+    if (noWords.includes(word)) return false;
     const flag = cells.flag('active');
     return flag === undefined ? undefined : flag !== isReversed;
   }
@@ -83,7 +84,7 @@ export function readRows(header: Line, body: Line[], rules: SheetRules): SheetRo
   }
 
   function isTotal({ name = '', sku = '', barcode }: ImportValues): boolean {
-    const label = fold(`${name}${sku}`).replace(/\s*:$/, '');
+    const label = `${name}${sku}`.toLowerCase().replace(/\s*:$/, '');
     return source !== 'ours' && !barcode && totalWords.includes(label);
   }
 

@@ -104,6 +104,13 @@ describe('rows', () => {
     ]);
   });
 
+  it('puts a name on one line, and says when a description stands in for it', async () => {
+    expect(await read('SKU,Description\nT,"Green\u00a0tea\nloose"')).toMatchObject({
+      warnings: ['There is no name column, so "Description" is used as the name'],
+      rows: [{ values: { name: 'Green tea loose' }, notes: [expect.stringMatching(/joined$/)] }],
+    });
+  });
+
   it('lets the seller choose, and clear, any column', async () => {
     const file = 'Was,Wie viel,Price,Price\nTea,4,1,2';
     expect(await read(file)).toMatchObject({
