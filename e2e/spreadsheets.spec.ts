@@ -31,7 +31,7 @@ test('a vendor fixes a column and imports, and a customer finds the product', as
   await checkScreen(phone, 'import-start');
 
   await chooseFile(phone, 'march.csv', file);
-  await press(phone, 'Price column: Not imported');
+  await press(phone, /^Price column: Not imported/);
   await checkScreen(phone, 'import-choose-column');
   await phone.getByRole('radio', { name: /We charge/ }).click();
   await press(phone, /Default category/);

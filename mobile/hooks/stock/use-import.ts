@@ -123,7 +123,12 @@ export function useImport(): ImportFlow {
       else checkAgain();
     },
     apply() {
-      if (draft) applying.mutate({ params: { id: draft.preview.id }, timeoutMs: APPLY_TIMEOUT_MS });
+      if (draft)
+        applying.mutate({
+          params: { id: draft.preview.id },
+          body: {},
+          timeoutMs: APPLY_TIMEOUT_MS,
+        });
     },
     stepBack() {
       clearOutcomes();

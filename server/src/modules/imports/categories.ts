@@ -13,7 +13,10 @@ export interface Categories {
   other: Category;
 }
 
-const keyOf = (name: string): string => fold(name).replaceAll('&', 'and').replace(/[\s\p{P}]/gu, '');
+const keyOf = (name: string): string =>
+  fold(name)
+    .replaceAll('&', 'and')
+    .replace(/[\s\p{P}]/gu, '');
 
 export function allCategories(db: Db): Promise<Category[]> {
   return db.selectFrom('categories').selectAll().orderBy('sort').execute();

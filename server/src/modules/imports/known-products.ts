@@ -19,7 +19,6 @@ export class KnownProducts {
   private readonly names = new Map<string, KnownProduct[]>();
 
   add(product: KnownProduct): void {
-    if (this.ids.has(product.id)) return;
     this.ids.set(product.id, product);
     if (product.sku) this.skus.set(skuKey(product.sku), product);
     if (product.barcode) this.barcodes.set(barcodeKey(product.barcode), product);
@@ -48,53 +47,38 @@ export class KnownProducts {
   }
 }
 
-const keys = (texts: (string | null | undefined)[], keyOf: (text: string) => string): string[] => [
-  ...new Set(texts.flatMap((text) => (text ? [keyOf(text)] : []))),
-];
-
-/** Looks up each key by its index, so the time follows the file and not the size of the store. */
+/**
+ * Reads the store's keys once, then only the products that they point to. A lookup for each row
+ * would depend on the planner, whose figures are out of date just after a large import.
+ */
 export async function loadKnownProducts(
   db: Db,
   vendorId: string,
   identities: Identity[],
 ): Promise<KnownProducts> {
   const known = new KnownProducts();
+  if (identities.length === 0) return known;
+  const { rows: store } = await sql<{ keys: [id: string, ...others: (string | null)[]] }>`
+    select json_build_array(id, sku_key, barcode_key, name_key) as keys
+    from products where vendor_id = ${vendorId}`.execute(db);
+  if (store.length === 0) return known;
 
-  async function load(column: string, wanted: string[]): Promise<void> {
-    for await (const piece of inPieces(wanted)) {
-      const { rows } = await sql<KnownProduct>`
-        select p.* from unnest(${piece}::${sql.raw(column === 'id' ? 'uuid' : 'text')}[])
-          as wanted (key), lateral (
-          select id, name, sku, barcode, price, compare_at, cost, on_hand, low_stock_threshold,
-            category_id, active, archived, description, tags
-          from products where vendor_id = ${vendorId} and ${sql.raw(column)} = wanted.key offset 0
-        ) p`.execute(db);
-      rows.forEach((product) => known.add(product));
+  const wanted = new Set<string | null>();
+  for await (const piece of inPieces(identities)) {
+    for (const { id, values } of piece) {
+      if (id) wanted.add(id);
+      if (values.sku) wanted.add(skuKey(values.sku));
+      if (values.barcode) wanted.add(barcodeKey(values.barcode));
+      if (values.name) wanted.add(nameKey(values.name));
     }
   }
-
-  const values = identities.map((identity) => identity.values);
-  await load(
-    'id',
-    keys(
-      identities.map(({ id }) => id),
-      String,
-    ),
-  );
-  const skus = values.map(({ sku }) => sku).filter((sku) => !known.bySku(sku));
-  await load('sku_key', keys(skus, skuKey));
-  const barcodes = values.map(({ barcode }) => barcode).filter((code) => !known.byBarcode(code));
-  await load('barcode_key', keys(barcodes, barcodeKey));
-  const unmatched = identities.filter(
-    ({ id, values: { sku, barcode } }) =>
-      !known.byId(id) && !known.bySku(sku) && !known.byBarcode(barcode),
-  );
-  await load(
-    'name_key',
-    keys(
-      unmatched.map(({ values: { name } }) => name),
-      nameKey,
-    ),
-  );
+  const ids = store.flatMap(({ keys }) => (keys.some((key) => wanted.has(key)) ? [keys[0]] : []));
+  for await (const piece of inPieces(ids)) {
+    const { rows } = await sql<KnownProduct>`
+      select id, name, sku, barcode, price, compare_at, cost, on_hand, low_stock_threshold,
+        category_id, active, archived, description, tags
+      from products where id = any(${piece}::uuid[])`.execute(db);
+    rows.forEach((product) => known.add(product));
+  }
   return known;
 }
