@@ -64,7 +64,7 @@ export const longitude = z.number('Choose a place').min(-180).max(180);
 
 export const instant = z.iso
   .datetime({ offset: true, error: 'Use an ISO 8601 time' })
-  .regex(/^(19[7-9]|2\d\d)\d-/, 'This time is out of range');
+  .regex(/^(19[7-9]|2\d\d)\d-.*(Z|[+-](0\d|1[0-4]):\d\d)$/, 'This time is out of range');
 
 export const photoUrl = z
   .string()

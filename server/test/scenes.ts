@@ -1,5 +1,6 @@
 import type { NewProduct, PayMethod } from '@marketplace/contract';
 import type { Fixtures } from '../../test-support/fixtures';
+import { figures } from './ledger';
 import type { Market } from './market';
 
 type Stage = 'placed' | Parameters<Fixtures['advance']>[1];
@@ -43,11 +44,7 @@ export async function orderScene(market: Market, stage: Stage = 'placed', detail
     reassign: (to) =>
       market.sql(`UPDATE deliveries SET partner_id = '${to.id}', status = 'assigned'
         WHERE id = '${order.id}'`),
-    /** On hand, in orders and for sale. */
-    async figures() {
-      const now = await vendor.call('GET /vendor/products/:id', { params: { id: product.id } });
-      return [now.onHand, now.committed, now.stock];
-    },
+    figures: () => figures(vendor, product),
   };
 }
 

@@ -28,7 +28,7 @@ type JobRow = Omit<Delivery, Derived | 'attemptsLeft'> &
     wrongCodes: number;
   };
 
-const timeAndId = z.tuple([fields.instant.endsWith('Z'), fields.id]);
+const timeAndId = z.tuple([fields.instant, fields.id]);
 
 /** An erased person's address has no point, which leaves no distance to tell. */
 function tripKm(from: OrderAddress, to: OrderAddress): number {

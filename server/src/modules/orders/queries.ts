@@ -27,7 +27,7 @@ const orderColumns = sql`
   delivery_fee, total, pay_method, pay_status, pay_by, address, notes, status, status_log,
   created_at`;
 
-const timeAndNumber = z.tuple([fields.instant.endsWith('Z'), z.int()]);
+const timeAndNumber = z.tuple([fields.instant, z.int()]);
 
 /** A vendor learns the customer's name and town, and nothing else about the drop. */
 function asVendorSees<Seen extends Order>(order: Seen): Seen {
@@ -49,11 +49,14 @@ export async function listOrders(
     where ${visibleTo(viewer)} and (created_at, number) < (${time}::timestamptz, ${number}::bigint)
       ${productId ? sql`and items @> ${JSON.stringify([{ productId }])}::jsonb` : sql``}`;
   const isVendor = viewer.role === 'vendor';
-  const query = isVendor
-    ? sql<Order>`
+  // A store's index is ordered within each status, so its page is merged from one run a status.
+  // The orders that hold a product are open ones, which are few enough to sort.
+  const query =
+    isVendor && !productId
+      ? sql<Order>`
         select page.* from unnest(${statuses}::text[]) as wanted (status),
           lateral (${matching} and o.status = wanted.status ${newest}) page ${newest}`
-    : sql<Order>`
+      : sql<Order>`
         ${matching} ${tab || productId ? sql`and status = any(${statuses}::text[])` : sql``}
         ${newest}`;
   const { rows } = await query.execute(db);

@@ -23,9 +23,9 @@ export async function listSettlements(
 ): Promise<Page<Settlement>> {
   const [week, seq] = readCursor(cursor, weekAndSeq) ?? ['infinity', 0];
   const { rows } = await sql<Settlement & { seq: number }>`
-    select s.*, array(
-      select order_id::text from settlement_lines where settlement_id = s.id
-      order by delivered_at desc) as order_ids
+    select s.*, (
+      select coalesce(json_agg(order_id order by delivered_at desc), '[]')
+      from settlement_lines where settlement_id = s.id) as order_ids
     from settlements s
     where payee_id = ${payeeId} and (period_start, seq) < (${week}::date, ${seq}::bigint)
     order by period_start desc, seq desc limit ${limit + 1}`.execute(db);

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { onPostgres } from '../../../test/database';
 import { unbalancedProducts } from '../../../test/ledger';
+import { queueBehind } from '../../../test/lock-queue';
 import { sharedMarket } from '../../../test/market';
 import { now, openShop } from '../../../test/shop';
 
@@ -103,16 +104,10 @@ describe('changing stock by hand', () => {
 
   test.runIf(onPostgres)('"set to" waits for a move under way, and then sees it', async () => {
     const { productId, setTo } = await openShop(market, { stock: 10 });
-    const other = await market.context.database.pool.connect();
-    await other.query(`BEGIN; INSERT INTO stock_moves (product_id, kind, on_hand_delta)
-      VALUES ('${productId}', 'sold_in_shop', -1)`);
-    const waiting = setTo(3, 10);
-    const blocked = `SELECT FROM pg_stat_activity
-      WHERE wait_event_type = 'Lock' AND datname = current_database()`;
-    await expect.poll(() => market.sql(blocked)).toHaveLength(1);
-    await other.query('COMMIT');
-    other.release();
-    expect((await waiting).body).toMatchObject({ code: 'stock_moved', onHand: 9 });
+    const sale = `INSERT INTO stock_moves (product_id, kind, on_hand_delta)
+      VALUES ('${productId}', 'sold_in_shop', -1)`;
+    const [waiting] = await queueBehind(market, sale, () => setTo(3, 10));
+    expect(waiting.body).toMatchObject({ code: 'stock_moved', onHand: 9 });
   });
 });
 
