@@ -24,8 +24,8 @@ test('the editor marks each mistake, keeps what was typed, and saves every field
   await market.product(vendor, { name: 'Honey', sku: 'JAR-1' });
   const phone = await openAs(vendor, '/sell/products');
   await button(phone, 'Add product').click();
-  await checkScreen(phone, 'editor-new');
   await field(phone, 'Stock').fill('1.5');
+  await checkScreen(phone, 'editor-new');
   await button(phone, 'Save').click();
   for (const message of [
     'Use at least 2 characters',
@@ -119,6 +119,7 @@ test('an archived product leaves the list and can be brought back', async ({ mar
   await expect(shown(phone, 'Add your first product')).toBeVisible();
   await phone.getByRole('radio', { name: 'Archived' }).click();
   await tile(phone, 'Honey').click();
+  await expect(button(phone, 'Bring back')).toBeVisible();
   await checkScreen(phone, 'editor-archived');
   await button(phone, 'Bring back').click();
   await expect(shown(phone, 'Honey is back')).toBeVisible();

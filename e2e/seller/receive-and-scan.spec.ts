@@ -69,7 +69,7 @@ test('a scan finds a product, and an unknown code is attached to one', async ({
   await expectSaved(vendor, tea, [8, 0, 8]);
 
   await scan(phone, '4006381333931');
-  await expect(shown(phone, 'None of your products has the code 4006381333931')).toBeVisible();
+  await expect(shown(phone, 'No product has the code 4006381333931')).toBeVisible();
   await checkScreen(phone, 'scan-unknown');
   await phone.getByRole('button', { name: 'Attach to a product' }).click();
   const jam = phone.getByRole('dialog').getByRole('button', { name: /^Jam/ });
@@ -84,12 +84,15 @@ test('a scan finds a product, and an unknown code is attached to one', async ({
   await expect(phone.getByRole('dialog').getByRole('heading', { name: 'Jam' })).toBeVisible();
 });
 
-test('an unknown code in a delivery becomes a product, and then a line', async ({
+test('unknown codes in a delivery wait in turn, and one becomes a product with its scans', async ({
   market,
   openAs,
 }) => {
   const phone = await openAs(await market.vendor(), '/sell/stock/receive');
-  await scan(phone, '9300650658615');
+  await scan(phone, '9300650658615', '9300650658615');
+  await expect(shown(phone, 'No product has the code 9300650658615')).toBeVisible();
+  await scan(phone, '777000777');
+  await expect(shown(phone, '1 more unknown code follows')).toBeVisible();
   await phone.getByRole('button', { name: 'Create a product' }).click();
   await expect(field(phone, 'Barcode')).toHaveValue('9300650658615');
   await field(phone, 'Name').fill('Yeast spread');
@@ -97,5 +100,7 @@ test('an unknown code in a delivery becomes a product, and then a line', async (
   await phone.getByRole('radio', { name: 'Groceries' }).click();
   await field(phone, 'Price').fill('6');
   await button(phone, 'Save').click();
-  await expect(field(phone, 'Quantity of Yeast spread')).toHaveValue('1');
+  await expect(field(phone, 'Quantity of Yeast spread')).toHaveValue('2');
+  await button(phone, 'Skip').click();
+  await expect(shown(phone, 'No product has the code')).toBeHidden();
 });

@@ -63,7 +63,7 @@ test('taps made offline are sent later, and one that is refused says why', async
   await phone.context().setOffline(true);
   await button(phone, 'Sell one Jam').click();
   await button(phone, 'Sell one Tea').click();
-  await expect(shown(phone, '2 changes will be sent when you are online')).toBeVisible();
+  await expect(shown(phone, '2 changes to send when online')).toBeVisible();
   await checkScreen(phone, 'stock-offline');
   await vendor.call('POST /stock-moves', {
     body: { kind: 'expired', lines: [{ productId: jam.id, delta: -1 }] },
@@ -89,6 +89,10 @@ test('two taps mark a product sold out, and its orders keep their goods', async 
   await stockRow(phone, 'Tea').click();
   await button(phone, 'Mark sold out').click();
   await expectRow(phone, 'Tea', [2, 2, 0]);
+  // The low-stock alert that follows must not take the place of Undo.
+  await expect(phone.getByRole('radio', { name: 'Out: 1' })).toBeVisible();
+  await button(phone, 'Undo').click();
+  await expectRow(phone, 'Tea', [10, 2, 8]);
 });
 
 test('"Set to" is refused when the figure moved, and keeps what was typed', async ({
@@ -139,10 +143,10 @@ test('the tiles filter the list, and a shortage leads to its orders', async ({
   await phone.getByRole('radio', { name: 'Short: 1' }).click();
   await expect(stockRow(phone, 'Jam')).toBeHidden();
   await stockRow(phone, name).click();
-  await button(phone, 'History').click();
+  await button(phone.getByRole('dialog'), 'History').click();
   await expect(shown(phone, 'Short by 2')).toBeVisible();
   await checkScreen(phone, 'product-short');
-  await phone.getByRole('button', { name: new RegExp(`^Order #${order.number} .*× 3`) }).click();
+  await phone.getByRole('button', { name: new RegExp(`^Order.#${order.number} .*× 3`) }).click();
   await expect(phone).toHaveURL(new RegExp(`/sell/order/${order.id}`));
 });
 

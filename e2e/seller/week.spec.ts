@@ -32,6 +32,7 @@ test("a shop's week: every figure on the screen is the figure on the shelf", asy
   await test.step('Monday: a delivery', async () => {
     await button(phone, 'Stock').click();
     await button(phone, 'Receive').click();
+    await expect(shown(phone, 'What came in?')).toBeVisible();
     await checkScreen(phone, 'receive-empty');
     await scan(phone, '0012345678905');
     await field(phone, 'Quantity of Milk').fill('24');
@@ -97,6 +98,7 @@ test("a shop's week: every figure on the screen is the figure on the shelf", asy
 
   await test.step('Sunday: a count while an order arrives and another is collected', async () => {
     await button(phone, 'Count').click();
+    await expect(button(phone, 'Start counting')).toBeVisible();
     await checkScreen(phone, 'count-start');
     await button(phone, 'Start counting').click();
     await field(phone, 'Count of Milk').fill('21');

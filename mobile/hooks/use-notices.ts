@@ -6,7 +6,7 @@ import { pushService } from '@/lib/push';
 import { askToNotify, notify, onNotificationTap } from '@/lib/push/system-notifications';
 import { installId } from '@/lib/storage/token';
 import { t } from '@/lib/text';
-import { showToast } from '@/stores/overlays';
+import { showNews } from '@/stores/overlays';
 import { useSession } from '@/stores/session';
 
 function screenFor({ orderId, productId }: Notice, role: Role): Href | null {
@@ -19,7 +19,7 @@ async function show(notice: Notice, role: Role): Promise<void> {
   if (await notify(notice).catch(() => false)) return;
   const screen = screenFor(notice, role);
   const action = screen && { label: t('account.view'), onPress: () => router.navigate(screen) };
-  showToast({ message: notice.message, action: action || undefined });
+  showNews({ message: notice.message, action: action || undefined });
 }
 
 // Push is optional: without it the notices still arrive as banners.

@@ -4,3 +4,7 @@ import * as Haptics from 'expo-haptics';
 export function tick(): void {
   Haptics.selectionAsync().catch(() => undefined);
 }
+
+export function warn(): void {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning).catch(() => undefined);
+}

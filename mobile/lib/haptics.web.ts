@@ -1,2 +1,4 @@
 /** Browsers have no haptic engine. */
 export function tick(): void {}
+
+export function warn(): void {}

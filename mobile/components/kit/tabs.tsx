@@ -17,7 +17,15 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarActiveTintColor: colors.brand,
     tabBarInactiveTintColor: colors['ink-soft'],
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, borderTopColor: colors.line },
-    tabBarLabelStyle: { fontFamily, fontSize: 12, lineHeight: 16, fontWeight: '600' },
+    // A label may use its tab's padding, or "Dashboard" is cut short at 360 wide.
+    tabBarLabelStyle: {
+      fontFamily,
+      fontSize: 12,
+      lineHeight: 16,
+      fontWeight: '600',
+      marginHorizontal: -5,
+      maxWidth: 120,
+    },
     tabBarBadgeStyle: { fontFamily, fontSize: 12, backgroundColor: colors.brand },
   };
 }

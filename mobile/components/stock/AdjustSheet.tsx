@@ -1,7 +1,7 @@
 import type { VendorProduct } from '@marketplace/contract';
 import { limits } from '@marketplace/contract/limits';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -15,6 +15,7 @@ import {
   OfflineNotice,
   SegmentedControl,
   Sheet,
+  Text,
 } from '@/components/kit';
 import { type AdjustmentForm, useAdjustment } from '@/hooks/stock/use-adjustment';
 import { useFreshProduct } from '@/hooks/stock/use-fresh-product';
@@ -23,6 +24,7 @@ import { useOnline } from '@/hooks/use-online';
 import type { ApiError } from '@/lib/api';
 import { adjustModes } from '@/lib/stock/adjustment';
 import { t } from '@/lib/text';
+import { hideToast } from '@/stores/overlays';
 
 import { FigureStrip } from './FigureStrip';
 import { QuantityInput } from './QuantityInput';
@@ -36,6 +38,7 @@ function Refusal({ error }: { error: ApiError | null }): ReactElement {
 function AdjustFields({ form }: { form: AdjustmentForm }): ReactElement {
   const { entry, plan } = form;
   const problem = 'problem' in plan.outcome ? plan.outcome.problem : undefined;
+  const label = t(entry.mode === 'set' ? 'stock.adjust.newOnHand' : 'stock.adjust.quantity');
   return (
     <View className="gap-3">
       <SegmentedControl
@@ -44,14 +47,20 @@ function AdjustFields({ form }: { form: AdjustmentForm }): ReactElement {
         value={entry.mode}
         onChange={form.setMode}
       />
+      <Text variant="label" color="ink-body" className="-mb-1.5">
+        {label}
+      </Text>
       <QuantityInput
         large
-        label={t(entry.mode === 'set' ? 'stock.adjust.newOnHand' : 'stock.adjust.quantity')}
+        label={label}
         value={entry.quantity}
         invalid={problem !== undefined}
         onChange={form.setQuantity}
       />
       <FieldError message={problem} />
+      <Text variant="label" color="ink-body" className="-mb-2.5">
+        {t('stock.adjust.reason')}
+      </Text>
       <FilterChips
         wrap
         label={t('stock.adjust.reason')}
@@ -87,6 +96,9 @@ export function AdjustSheet({
   const form = useAdjustment(product, onClose);
   const online = useOnline();
   const { outcome } = form.plan;
+
+  // A toast of an earlier change would cover this one's result.
+  useEffect(hideToast, []);
 
   const leave = async (then?: () => void): Promise<void> => {
     if (form.typed && !(await confirmDiscard())) return;

@@ -8,6 +8,7 @@ import { tick } from '@/lib/haptics';
 import { codeOf } from '@/lib/stock/codes';
 import { figureText } from '@/lib/stock/figures';
 import { t } from '@/lib/text';
+import { hideToast } from '@/stores/overlays';
 import { tapStock } from '@/stores/quick-move-sender';
 
 import { LevelPill } from './LevelPill';
@@ -24,6 +25,8 @@ export function StockRow({ product: saved, onOpen }: StockRowProps): ReactElemen
   const code = codeOf(product);
   const tap = (step: 1 | -1): void => {
     tick();
+    // An earlier change's Undo must not be taken for this one's.
+    hideToast();
     tapStock(saved, step);
   };
   return (
@@ -38,10 +41,9 @@ export function StockRow({ product: saved, onOpen }: StockRowProps): ReactElemen
           <Text variant="label" numberOfLines={2}>
             {name}
           </Text>
-          {/* As tall with a pill as without, so that no row moves under a thumb. */}
-          <View className="min-h-6 flex-row items-center gap-1.5">
+          <View className="flex-row items-center gap-1.5">
             {code ? (
-              <Text variant="caption" numberOfLines={1} className="shrink">
+              <Text variant="caption" numberOfLines={1} className="shrink py-1">
                 {code}
               </Text>
             ) : null}

@@ -2,27 +2,27 @@ import type { VendorProduct } from '@marketplace/contract';
 import { limits } from '@marketplace/contract/limits';
 import { barcodeKey } from '@marketplace/contract/matching';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { errorMessage, offlineError, request } from '@/lib/api';
-import { tick } from '@/lib/haptics';
+import { tick, warn } from '@/lib/haptics';
 import { isOnline } from '@/lib/network';
 import { looksLikeCode } from '@/lib/stock/codes';
 import { t } from '@/lib/text';
 import { showToast } from '@/stores/overlays';
 
-import { useScreenFocused } from '../use-screen-focused';
+import { useOnShown } from '../use-on-shown';
 
 export interface CodeLookup {
   scan: (code: string) => void;
   /** For Enter in a search box, which may hold a code or the words of a name. */
   enter: (typed: string) => void;
-  /** A code that no product has, until it is dealt with. */
-  unknown: string | null;
-  dismiss: () => void;
-  /** Opens the editor for the unknown code, and goes on with the new product afterwards. */
-  create: () => void;
-  attached: (product: VendorProduct) => void;
+  /** Every scan of a code that no product has, until that code is settled. */
+  unknown: string[];
+  /** Opens the editor for an unknown code, and settles it with the new product afterwards. */
+  create: (code: string) => void;
+  /** Its scans count for the product, or are dropped when there is none. */
+  settle: (code: string, product?: VendorProduct) => void;
 }
 
 async function findProducts(query: { code: string } | { q: string }): Promise<VendorProduct[]> {
@@ -38,6 +38,7 @@ async function findByCode(code: string): Promise<VendorProduct | undefined> {
 
 function reportFailure(code: string, error: unknown): void {
   const message = t('stock.scan.notLookedUp', { code, reason: errorMessage(error) });
+  warn();
   showToast({ message, tone: 'danger' });
 }
 
@@ -45,8 +46,18 @@ export function useCodeLookup(
   setText: (text: string) => void,
   onFound: (product: VendorProduct) => void,
 ): CodeLookup {
-  const [unknown, setUnknown] = useState<string | null>(null);
+  const [unknown, setUnknown] = useState<string[]>([]);
   const beingCreated = useRef<string | null>(null);
+
+  const noteUnknown = (code: string): void => {
+    warn();
+    setUnknown((codes) => [...codes, code]);
+  };
+
+  const settle = (code: string, product?: VendorProduct): void => {
+    setUnknown((codes) => codes.filter((other) => other !== code));
+    if (product) unknown.filter((scanned) => scanned === code).forEach(() => onFound(product));
+  };
 
   const take = async (code: string): Promise<boolean> => {
     const product = await findByCode(code);
@@ -62,24 +73,24 @@ export function useCodeLookup(
     if (await take(code)) return;
     const isPartOfOne = (await findProducts({ q: code })).length > 0;
     if (isPartOfOne) setText(code);
-    else setUnknown(code);
+    else noteUnknown(code);
   };
 
-  const resume = useEffectEvent(() => {
+  useOnShown(() => {
     const code = beingCreated.current;
     beingCreated.current = null;
-    if (code) take(code).catch((error: unknown) => reportFailure(code, error));
+    if (!code) return;
+    findByCode(code).then(
+      (product) => product && settle(code, product),
+      (error: unknown) => reportFailure(code, error),
+    );
   });
-  const focused = useScreenFocused();
-  useEffect(() => {
-    if (focused) resume();
-  }, [focused]);
 
   return {
     unknown,
     scan: (code) => {
       take(code).then(
-        (found) => found || setUnknown(code),
+        (found) => found || noteUnknown(code),
         (error: unknown) => reportFailure(code, error),
       );
     },
@@ -94,16 +105,10 @@ export function useCodeLookup(
         );
       }
     },
-    dismiss: () => setUnknown(null),
-    create: () => {
-      if (unknown === null) return;
-      beingCreated.current = unknown;
-      setUnknown(null);
-      router.push({ pathname: '/sell/product/new', params: { barcode: unknown } });
+    create: (barcode) => {
+      beingCreated.current = barcode;
+      router.push({ pathname: '/sell/product/new', params: { barcode } });
     },
-    attached: (product) => {
-      setUnknown(null);
-      onFound(product);
-    },
+    settle,
   };
 }

@@ -1,5 +1,5 @@
 import { limits } from '@marketplace/contract/limits';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { errorMessage } from '@/lib/api';
 import { type PickedPhoto, pickPhotos, recoverPickedPhotos, uploadPhoto } from '@/lib/photos';
@@ -7,6 +7,8 @@ import { randomId } from '@/lib/random-id';
 import { isFinalRefusal } from '@/lib/stock/outcome';
 import { t } from '@/lib/text';
 import { showToast } from '@/stores/overlays';
+
+import { useOnShown } from '../use-on-shown';
 
 export interface Upload {
   id: string;
@@ -56,10 +58,7 @@ export function usePhotoUploads(attached: number, onUploaded: (url: string) => v
     for (const one of added) await upload(one);
   };
 
-  const addRecovered = useEffectEvent(add);
-  useEffect(() => {
-    void recoverPickedPhotos().then((photos) => addRecovered(photos));
-  }, []);
+  useOnShown(() => void recoverPickedPhotos().then(add));
 
   return {
     uploads,

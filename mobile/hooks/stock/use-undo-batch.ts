@@ -26,6 +26,7 @@ export function useUndoBatch(): UndoBatch {
       showToast({
         message,
         tone: 'success',
+        holdsNews: true,
         action: { label: t('common.undo'), onPress: () => undo(batchId) },
       }),
   };

@@ -67,14 +67,17 @@ export function productFormOf(product: VendorProduct, currency: string): Product
   };
 }
 
+export function differingFields(one: ProductForm, other: ProductForm): (keyof ProductForm)[] {
+  const fields = Object.keys(blankProductForm) as (keyof ProductForm)[];
+  return fields.filter((field) => String(one[field]) !== String(other[field]));
+}
+
 /** Only what was edited, so that a change made elsewhere meanwhile is not written over. */
 export function editedFields(
   saved: ProductForm,
   typed: ProductForm,
   parsed: ParsedProduct,
 ): ProductChanges {
-  const edited = productDetails
-    .keyof()
-    .options.filter((field) => String(typed[field]) !== String(saved[field]));
+  const edited = differingFields(saved, typed).filter((field) => field !== 'stock');
   return Object.fromEntries(edited.map((field) => [field, parsed[field]]));
 }

@@ -9,7 +9,6 @@ import { AdjustSheet } from '@/components/stock/AdjustSheet';
 import { LevelTiles } from '@/components/stock/LevelTiles';
 import { QuickMoveBar } from '@/components/stock/QuickMoveBar';
 import { CodeSearch } from '@/components/stock/scanner/CodeSearch';
-import { UnknownCodeSheet } from '@/components/stock/scanner/UnknownCodeSheet';
 import { StockList } from '@/components/stock/StockList';
 import { StockTools } from '@/components/stock/StockTools';
 import { useSearchText } from '@/hooks/catalog/use-search-text';
@@ -46,9 +45,8 @@ export default function Stock(): ReactElement {
       <CodeSearch
         label={t('products.search')}
         search={search}
-        onScan={lookup.scan}
-        onEnter={lookup.enter}
-        paused={adjusting !== null || lookup.unknown !== null}
+        lookup={lookup}
+        paused={adjusting !== null}
       />
     </Header>
   );
@@ -69,7 +67,6 @@ export default function Stock(): ReactElement {
       {adjusting && (
         <AdjustSheet key={adjusting.id} product={adjusting} onClose={() => setAdjusting(null)} />
       )}
-      <UnknownCodeSheet lookup={lookup} />
     </Screen>
   );
 }

@@ -7,7 +7,6 @@ import { ProductChoices } from '@/components/stock/ProductChoices';
 import { DeliveryLines } from '@/components/stock/receive/DeliveryLines';
 import { SaveDelivery } from '@/components/stock/receive/SaveDelivery';
 import { CodeSearch } from '@/components/stock/scanner/CodeSearch';
-import { UnknownCodeSheet } from '@/components/stock/scanner/UnknownCodeSheet';
 import { useSearchText } from '@/hooks/catalog/use-search-text';
 import { useCodeLookup } from '@/hooks/stock/use-code-lookup';
 import { t } from '@/lib/text';
@@ -51,15 +50,7 @@ export default function ReceiveDelivery(): ReactElement {
         )
       }
     >
-      {!frozen && (
-        <CodeSearch
-          label={t('stock.scan.box')}
-          search={search}
-          onScan={lookup.scan}
-          onEnter={lookup.enter}
-          paused={lookup.unknown !== null}
-        />
-      )}
+      {!frozen && <CodeSearch label={t('stock.scan.box')} search={search} lookup={lookup} />}
     </Header>
   );
 
@@ -76,7 +67,6 @@ export default function ReceiveDelivery(): ReactElement {
       ) : (
         <DeliveryLines />
       )}
-      <UnknownCodeSheet lookup={lookup} />
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import { AdjustSheet } from '@/components/stock/AdjustSheet';
 import { QuickMoveBar } from '@/components/stock/QuickMoveBar';
 import { ScannedProducts } from '@/components/stock/ScannedProducts';
 import { CodeSearch } from '@/components/stock/scanner/CodeSearch';
-import { UnknownCodeSheet } from '@/components/stock/scanner/UnknownCodeSheet';
 import { StockList } from '@/components/stock/StockList';
 import { useSearchText } from '@/hooks/catalog/use-search-text';
 import { useCodeLookup } from '@/hooks/stock/use-code-lookup';
@@ -30,9 +29,8 @@ export default function Scan(): ReactElement {
         ready
         label={t('stock.scan.box')}
         search={search}
-        onScan={lookup.scan}
-        onEnter={lookup.enter}
-        paused={adjusting !== null || lookup.unknown !== null}
+        lookup={lookup}
+        paused={adjusting !== null}
       />
     </Header>
   );
@@ -45,7 +43,6 @@ export default function Scan(): ReactElement {
         <ScannedProducts products={scanned} onOpen={setAdjusting} />
       )}
       {adjusting && <AdjustSheet product={adjusting} onClose={() => setAdjusting(null)} />}
-      <UnknownCodeSheet lookup={lookup} />
     </Screen>
   );
 }

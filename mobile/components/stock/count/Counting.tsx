@@ -18,7 +18,6 @@ import { confirm } from '@/stores/overlays';
 
 import { DraftList } from '../DraftList';
 import { CodeSearch } from '../scanner/CodeSearch';
-import { UnknownCodeSheet } from '../scanner/UnknownCodeSheet';
 import { CountFooter } from './CountFooter';
 import { CountRow } from './CountRow';
 
@@ -54,13 +53,7 @@ export function Counting(): ReactElement {
         />
       }
     >
-      <CodeSearch
-        label={t('stock.scan.box')}
-        search={search}
-        onScan={lookup.scan}
-        onEnter={lookup.enter}
-        paused={lookup.unknown !== null}
-      />
+      <CodeSearch label={t('stock.scan.box')} search={search} lookup={lookup} />
     </Header>
   );
 
@@ -110,7 +103,6 @@ export function Counting(): ReactElement {
           />
         }
       />
-      <UnknownCodeSheet lookup={lookup} />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export function ReviewRow({ line, onRecount }: ReviewRowProps): ReactElement {
   const { name, expected, counted, difference, value, stale } = line;
   const money = useMoney();
   const moves = line.movesSince
-    .map(({ kind, onHandDelta }) => `${t(`stock.kinds.${kind}`)} ${changeText(onHandDelta)}`)
+    .map(({ kind, onHandDelta }) => `${t(`stock.kinds.${kind}`)}\u00a0${changeText(onHandDelta)}`)
     .join(', ');
   const color = difference === 0 || stale ? 'ink-soft' : difference > 0 ? 'success' : 'danger';
   return (

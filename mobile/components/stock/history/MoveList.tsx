@@ -2,6 +2,7 @@ import type { MoveKind } from '@marketplace/contract/stock-rules';
 import type { ReactElement, ReactNode } from 'react';
 
 import { PagedList } from '@/components/kit';
+import { DayHeading } from '@/components/vendor/DayHeading';
 import { useLongList } from '@/hooks/stock/use-long-list';
 import { t } from '@/lib/text';
 
@@ -17,6 +18,7 @@ interface MoveListProps {
 export function MoveList({ header, ...filter }: MoveListProps): ReactElement {
   const place = filter.batchId ? 'batch' : filter.productId ? 'product' : 'store';
   const list = useLongList('history', 'GET /stock-moves', filter);
+  const moves = list.data?.pages.flatMap((page) => page.items) ?? [];
   return (
     <PagedList
       query={list}
@@ -24,7 +26,12 @@ export function MoveList({ header, ...filter }: MoveListProps): ReactElement {
       gap={0}
       header={header}
       keyOf={(move) => move.id}
-      renderItem={(move) => <MoveRow move={move} place={place} />}
+      renderItem={(move, index) => (
+        <>
+          {place !== 'batch' && <DayHeading at={move.at} above={moves[index - 1]?.at} />}
+          <MoveRow move={move} place={place} />
+        </>
+      )}
       empty={{
         icon: 'time-outline',
         title: t(filter.kind ? 'stock.history.noneOfKind' : 'stock.history.none'),

@@ -19,8 +19,8 @@ function linkOf(move: StockMove, place: MovePlace): Href | null {
   return move.orderNumber === null ? null : `/sell/order/${move.orderId}`;
 }
 
-function causeOf({ orderId, orderNumber, by }: StockMove): string {
-  if (!orderId) return t(`stock.history.by.${by}`);
+function causeOf({ orderId, orderNumber, by }: StockMove): string | null {
+  if (!orderId) return by === 'operator' ? t('stock.history.byOperator') : null;
   if (orderNumber === null) return t('stock.history.unpaidOrder');
   return t('stock.history.order', { number: String(orderNumber) });
 }
@@ -45,8 +45,8 @@ export function MoveRow({ move, place }: { move: StockMove; place: MovePlace }):
   const dates = useDates();
   const href = linkOf(move, place);
   const kind = t(`stock.kinds.${move.kind}`);
-  const when = [dates.dateTime(move.at), causeOf(move)];
-  const details = { store: [kind, ...when], product: when, batch: [] }[place];
+  const when = [dates.time(move.at), causeOf(move)];
+  const details = { store: [kind, ...when], product: when, batch: [] }[place].filter(Boolean);
   return (
     <Tappable
       disabled={!href}

@@ -21,7 +21,7 @@ export function DeliveryLineCard({ line, frozen }: DeliveryLineCardProps): React
   const money = useMoney();
   const quantityProblem = problemWith(typedUnits, line.quantity);
   return (
-    <Card className="px-3 pb-3 pt-1">
+    <Card className="gap-1 px-3 pb-3 pt-1.5">
       <View className="-mr-2 flex-row items-center gap-2">
         <NameAndCode name={name} details={[line.code]} />
         <IconButton
@@ -33,8 +33,8 @@ export function DeliveryLineCard({ line, frozen }: DeliveryLineCardProps): React
         />
       </View>
       <View className="flex-row gap-3">
-        <View className="w-[152px] gap-2">
-          <Text variant="label" color="ink-body">
+        <View className="-ml-1 w-[152px] gap-2">
+          <Text variant="label" color="ink-body" className="ml-1">
             {t('stock.adjust.quantity')}
           </Text>
           <QuantityInput

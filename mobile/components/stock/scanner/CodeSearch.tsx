@@ -4,17 +4,16 @@ import { Keyboard, View } from 'react-native';
 
 import { IconButton, SearchPill } from '@/components/kit';
 import type { SearchText } from '@/hooks/catalog/use-search-text';
+import type { CodeLookup } from '@/hooks/stock/use-code-lookup';
 import { t } from '@/lib/text';
 
 import { CameraScanner, hasCamera } from './CameraScanner';
+import { UnknownCodes } from './UnknownCodes';
 
 interface CodeSearchProps {
   label: string;
   search: SearchText;
-  /** A code from the camera. */
-  onScan: (code: string) => void;
-  /** Enter was pressed, as a keyboard scanner does after each code. */
-  onEnter: (typed: string) => void;
+  lookup: CodeLookup;
   paused?: boolean;
   /** Starts with the camera on, or with the box focused where there is no camera. */
   ready?: boolean;
@@ -24,8 +23,7 @@ interface CodeSearchProps {
 export function CodeSearch({
   label,
   search,
-  onScan,
-  onEnter,
+  lookup,
   paused,
   ready = false,
 }: CodeSearchProps): ReactElement {
@@ -44,7 +42,7 @@ export function CodeSearch({
         autoFocus={ready && !hasCamera}
         // The box keeps the focus, so that the scanner's next code lands in it too.
         blurOnSubmit={false}
-        onSubmitEditing={({ nativeEvent: { text } }) => text.trim() && onEnter(text.trim())}
+        onSubmitEditing={({ nativeEvent: { text } }) => text.trim() && lookup.enter(text.trim())}
         trailing={
           hasCamera && (
             <IconButton
@@ -56,7 +54,8 @@ export function CodeSearch({
           )
         }
       />
-      {cameraOn && <CameraScanner onCode={onScan} paused={paused} />}
+      {cameraOn && <CameraScanner onCode={lookup.scan} paused={paused} />}
+      <UnknownCodes lookup={lookup} />
     </View>
   );
 }

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { VendorProduct } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import {
@@ -14,6 +13,7 @@ import {
   ScrollScreen,
   useLeaveGuard,
 } from '@/components/kit';
+import { useProductForm } from '@/hooks/stock/use-product-form';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useMoney } from '@/hooks/use-money';
 import { useOnline } from '@/hooks/use-online';
@@ -22,9 +22,7 @@ import {
   blankProductForm,
   editedFields,
   type ParsedProduct,
-  type ProductForm,
   productFormOf,
-  productFormSchema,
 } from '@/lib/stock/product-form';
 import { t } from '@/lib/text';
 import { showToast } from '@/stores/overlays';
@@ -46,23 +44,18 @@ export function ProductEditor({ product, barcode = '' }: ProductEditorProps): Re
   const { currency } = useMoney();
   const online = useOnline();
   const saved = product ? productFormOf(product, currency) : { ...blankProductForm, barcode };
-  const form = useForm<ProductForm, unknown, ParsedProduct>({
-    resolver: zodResolver(productFormSchema(currency)),
-    // Fields that were not touched follow the product if it changes elsewhere.
-    values: saved,
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-  });
+  const { form, edited } = useProductForm(saved);
   const { control } = form;
-  const { dirtyFields, errors } = useFormState({ control });
+  const { errors } = useFormState({ control });
 
   const photos = useWatch({ control, name: 'photos' });
-  const setPhotos = (urls: string[]): void => form.setValue('photos', urls, { shouldDirty: true });
+  const setPhotos = (urls: string[]): void => form.setValue('photos', urls);
   const uploads = usePhotoUploads(photos.length, (url) =>
     setPhotos([...form.getValues('photos'), url]),
   );
   const uploading = uploads.uploads.length > 0;
 
-  const allowLeaving = useLeaveGuard(Object.keys(dirtyFields).length > 0 || uploading);
+  const allowLeaving = useLeaveGuard(edited || uploading);
   const leave = (): void => {
     allowLeaving();
     goBack(LIST);
@@ -74,6 +67,8 @@ export function ProductEditor({ product, barcode = '' }: ProductEditorProps): Re
   const create = useApiAction('POST /vendor/products', { form, onSuccess });
   const update = useApiAction('PATCH /vendor/products/:id', { form, onSuccess });
   const { error, isPending } = product ? update : create;
+  // The codes are at the far end of the form, which may be out of sight.
+  const taken = errors.sku?.message ?? errors.barcode?.message;
 
   const save = (parsed: ParsedProduct): void => {
     if (!product) return create.mutate({ body: parsed });
@@ -95,7 +90,7 @@ export function ProductEditor({ product, barcode = '' }: ProductEditorProps): Re
         <>
           <OfflineNotice />
           {Object.keys(errors).length > 0 ? (
-            <FieldError message={t('products.editor.checkFields')} />
+            <FieldError message={taken ?? t('products.editor.checkFields')} />
           ) : (
             online && <ErrorNotice error={error} />
           )}

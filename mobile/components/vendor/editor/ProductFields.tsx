@@ -103,11 +103,7 @@ export function ProductFields({ form, product }: ProductFieldsProps): ReactEleme
         name="barcode"
         label={t('products.editor.barcode')}
         trailing={
-          <ScanButton
-            onCode={(code) =>
-              form.setValue('barcode', code, { shouldDirty: true, shouldValidate: true })
-            }
-          />
+          <ScanButton onCode={(code) => form.setValue('barcode', code, { shouldValidate: true })} />
         }
       />
     </>
