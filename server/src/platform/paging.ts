@@ -1,4 +1,5 @@
-import { fields, type Page } from '@marketplace/contract';
+import { fields, limits, type Page } from '@marketplace/contract';
+import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import { invalidField } from './errors';
 
@@ -15,7 +16,16 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   }
 }
 
-/** Takes rows fetched with `limit + 1`: the extra one shows that another page follows. */
+/**
+ * A LIMIT that fetches more than a page. It is one of a few literals, because a plan is kept for
+ * each statement's text, and one made without knowing the limit expects to read much of the table.
+ */
+export function pageLimit(limit: number): RawBuilder<unknown> {
+  const rows = [limits.pageSize, limits.maxPageSize].find((size) => size >= limit);
+  return sql`limit ${sql.lit((rows ?? limits.batchLines) + 1)}`;
+}
+
+/** Takes rows fetched with `pageLimit`: any beyond the page show that another follows. */
 export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown): Page<Row> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   if (last === undefined) return { items: rows, nextCursor: null };

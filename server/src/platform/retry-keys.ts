@@ -27,9 +27,9 @@ export async function runOnce(
   try {
     return await transact(context, async (work) => {
       const reply = await run(work);
-      await sql`
+      work.atCommit(sql`
         insert into retry_keys (user_id, key, fingerprint, reply)
-        values (${userId}, ${key}, ${fingerprint}, ${reply})`.execute(work.db);
+        values (${userId}, ${key}, ${fingerprint}, ${reply})`);
       return reply;
     });
   } catch (error) {

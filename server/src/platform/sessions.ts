@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Approval, Role } from '@marketplace/contract';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Db } from './database';
 import { Refusal } from './errors';
@@ -28,20 +29,36 @@ export async function startSession(db: Db, userId: string): Promise<string> {
   return token;
 }
 
-/** Reads approval afresh on every call, because the operator changes it by hand. */
+const lookups = new WeakMap<Db, DataLoader<string, Caller | undefined>>();
+
+async function findCallers(db: Db, sessionIds: readonly string[]): Promise<(Caller | undefined)[]> {
+  const { rows } = await sql<Caller>`
+    select session_id, u.id, u.role, u.name, case u.role
+      when 'vendor' then (select status::text from vendors where id = u.id)
+      when 'partner' then (select status::text from delivery_partners where id = u.id)
+      else 'approved' end as status
+    from unnest(${sessionIds}::text[]) session_id, lateral (
+      select u.id, u.role, u.name from sessions s join users u on u.id = s.user_id
+      where s.token_hash = decode(session_id, 'hex') and s.expires_at > now() limit 1
+    ) u`.execute(db);
+  const found = new Map(rows.map((caller) => [caller.sessionId, caller]));
+  return sessionIds.map((sessionId) => found.get(sessionId));
+}
+
+/**
+ * Reads approval afresh on every call, because the operator changes it by hand. Requests that
+ * arrive in the same turn of the event loop share one query, and nothing is cached.
+ */
 export async function identify(db: Db, token: string | undefined): Promise<Caller> {
-  if (token) {
-    const tokenHash = hashToken(token);
-    const { rows } = await sql<Omit<Caller, 'sessionId'>>`
-      select u.id, u.role, u.name, case u.role
-        when 'vendor' then (select status::text from vendors where id = u.id)
-        when 'partner' then (select status::text from delivery_partners where id = u.id)
-        else 'approved' end as status
-      from sessions s join users u on u.id = s.user_id
-      where s.token_hash = ${tokenHash} and s.expires_at > now()`.execute(db);
-    if (rows[0]) return { ...rows[0], sessionId: tokenHash.toString('hex') };
+  let lookup = lookups.get(db);
+  if (!lookup) {
+    const options = { cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate };
+    lookup = new DataLoader((sessionIds) => findCallers(db, sessionIds), options);
+    lookups.set(db, lookup);
   }
-  throw new Refusal('not_signed_in', 'Sign in to continue');
+  const caller = token && (await lookup.load(hashToken(token).toString('hex')));
+  if (!caller) throw new Refusal('not_signed_in', 'Sign in to continue');
+  return caller;
 }
 
 export async function sweepSessions(db: Db): Promise<void> {

@@ -1,12 +1,11 @@
 import type { Context } from './context';
-import type { Db } from './database';
+import { runTransaction, type Transaction } from './database';
 import { sqlState } from './errors';
 import type { LiveEvent } from './events';
 import type { Settings } from './settings';
 
 /** One transaction. The use case opens it and passes it down. */
-export interface Work {
-  db: Db;
+export interface Work extends Transaction {
   settings: Settings;
   /** Sent after the commit, and never if there is none. */
   emit(...events: LiveEvent[]): void;
@@ -22,9 +21,9 @@ export async function transact<Result>(
   const events: LiveEvent[] = [];
   const emit = (...more: LiveEvent[]): void => void events.push(...more);
   try {
-    const result = await context.db
-      .transaction()
-      .execute((db) => run({ db, settings: context.settings, emit }));
+    const result = await runTransaction(context.database.pool, (transaction) =>
+      run({ ...transaction, settings: context.settings, emit }),
+    );
     context.events.publish(events);
     return result;
   } catch (error) {

@@ -14,7 +14,7 @@ import * as z from 'zod';
 import type { Db } from '../../platform/database';
 import { when } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
-import { cursorText, readCursor, toPage } from '../../platform/paging';
+import { cursorText, pageLimit, readCursor, toPage } from '../../platform/paging';
 import { atLevel } from '../stock';
 
 export const ownColumns = sql`
@@ -58,7 +58,7 @@ async function pageByName<Row extends { id: string }>(
       ${q ? containing(q) : sql``}
       ${code ? sql`and (sku_key = ${skuKey(code)} or barcode_key = ${barcodeKey(code)})` : sql``}
       ${when(after, sql`and (name_key, id) > (${after?.[0]}, ${after?.[1]})`)}
-    order by name_key, id limit ${limit + 1}`.execute(db);
+    order by name_key, id ${pageLimit(limit)}`.execute(db);
   return toPage(rows, limit, (row) => [row.nameKey, row.id]);
 }
 

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { Db } from '../../platform/database';
 import { when } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
-import { readCursor, toPage } from '../../platform/paging';
+import { pageLimit, readCursor, toPage } from '../../platform/paging';
 import { searchQuery } from './search-words';
 
 type Row = Product & { seq: number };
@@ -14,7 +14,7 @@ const NEWEST_TRIED = 3000;
 
 const onSale = sql`products where active and not archived`;
 const columns = sql`
-  p.id, p.seq, vendor_id, category_id, name, description, price, compare_at, stock, photos, tags,
+  p.id, p.seq, vendor_id, category_id, name, description, p.price, compare_at, stock, photos, tags,
   updated_at, store.*`;
 const approvedStore = sql`lateral (
   select store_name, is_open as store_open from vendors
@@ -48,23 +48,24 @@ export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<
 
   async function pageFrom(candidates: RawBuilder<unknown>): Promise<Page<Product>> {
     const { rows } = await sql<Row>`
-      select ${columns} from (${candidates}) p, ${approvedStore}
-      order by seq desc limit ${limit + 1}`.execute(db);
+      select ${columns} from (${candidates}) found,
+        lateral (select * from products where id = found.id limit 1) p, ${approvedStore}
+      order by found.seq desc ${pageLimit(limit)}`.execute(db);
     return toPage(rows, limit, (row) => row.seq);
   }
 
-  const newest = sql`select * from ${shelf} order by seq desc`;
+  const newest = sql`select id, seq, words, price from ${shelf} order by seq desc`;
   if ((words ?? ids ?? minPrice ?? maxPrice) === undefined) return pageFrom(newest);
 
   // A common word fills its page among the newest products, and a rare one has few entries in the
   // index. The planner cannot tell which it was given, and either mistake reads the whole table.
   if (!ids) {
     const page = await pageFrom(
-      sql`select * from (${newest} limit ${sql.lit(NEWEST_TRIED)}) p where ${matches}`,
+      sql`select id, seq from (${newest} limit ${sql.lit(NEWEST_TRIED)}) p where ${matches}`,
     );
     if (page.nextCursor) return page;
   }
   return pageFrom(
-    sql`select * from (select * from ${shelf} and ${matches} offset 0) p order by seq desc`,
+    sql`select * from (select id, seq from ${shelf} and ${matches} offset 0) p order by seq desc`,
   );
 }

@@ -10,7 +10,7 @@ import * as z from 'zod';
 import type { Db } from '../../platform/database';
 import { when } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
-import { cursorText, readCursor, toPage } from '../../platform/paging';
+import { cursorText, pageLimit, readCursor, toPage } from '../../platform/paging';
 
 const categoryKey = z.tuple([z.int32(), cursorText]);
 const storeKey = z.tuple([z.boolean(), cursorText, fields.id]);
@@ -27,7 +27,7 @@ export async function listCategories(
   const { rows } = await sql<Category>`
     select id, name, sort from categories
     ${when(after, sql`where (sort, id) > (${after?.[0]}, ${after?.[1]})`)}
-    order by sort, id limit ${limit + 1}`.execute(db);
+    order by sort, id ${pageLimit(limit)}`.execute(db);
   return toPage(rows, limit, (category) => [category.sort, category.id]);
 }
 
@@ -40,7 +40,7 @@ export async function listStores(
     ${approvedStores}
     ${when(q, sql`and strpos(lower(store_name), lower(${q})) > 0`)}
     ${when(after, sql`and (not is_open, store_name, id) > (${after?.[0]}, ${after?.[1]}, ${after?.[2]})`)}
-    order by not is_open, store_name, id limit ${limit + 1}`.execute(db);
+    order by not is_open, store_name, id ${pageLimit(limit)}`.execute(db);
   return toPage(rows, limit, (store) => [!store.isOpen, store.storeName, store.id]);
 }
 

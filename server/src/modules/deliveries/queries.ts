@@ -13,7 +13,7 @@ import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../../platform/database';
 import { notFound } from '../../platform/errors';
-import { readCursor, toPage } from '../../platform/paging';
+import { pageLimit, readCursor, toPage } from '../../platform/paging';
 import { distanceKm } from '../geo';
 
 type Derived = 'store' | 'dropCity' | 'distanceKm' | 'itemCount' | 'collect' | 'customer';
@@ -85,7 +85,7 @@ export async function listDeliveries(
   const [time, id] = readCursor(cursor, timeAndId) ?? ['infinity', partnerId];
   const statuses =
     status === 'active' ? activeDeliveryStatuses : status ? [status] : deliveryStatuses;
-  const newest = sql`order by assigned_at desc, id desc limit ${limit + 1}`;
+  const newest = sql`order by assigned_at desc, id desc ${pageLimit(limit)}`;
   const page = sql`
     select page.* from unnest(${statuses}::text[]) as wanted (status), lateral (
       select * from deliveries

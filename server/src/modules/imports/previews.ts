@@ -14,7 +14,7 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database';
 import { when } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
-import { readCursor, toPage } from '../../platform/paging';
+import { pageLimit, readCursor, toPage } from '../../platform/paging';
 import { categoryWarnings, loadCategories } from './categories';
 import { loadKnownProducts } from './known-products';
 import { inPieces } from './pieces';
@@ -92,7 +92,7 @@ export async function pageOfRows(
     where import_id = ${importId} and number > ${readCursor(cursor, z.int32()) ?? 0}
       ${when(status, sql`and status = ${status}`)}
       ${when(noted, sql`and noted = ${noted}`)}
-    order by number limit ${limit + 1}`.execute(db);
+    order by number ${pageLimit(limit)}`.execute(db);
   const entries = rows.map(({ entry }) => entry);
   return toPage(entries, limit, ({ row }) => row);
 }

@@ -29,7 +29,10 @@ function mergeLines(lines: Checkout['lines']): Wanted[] {
   return [...cart.values()];
 }
 
-/** Locks the products in id order, and reads all that a checkout needs in the same round trip. */
+/**
+ * Locks the products in id order, and reads all that a checkout needs in the same round trip.
+ * The customer's row is held too, so that an erasure comes wholly before or after.
+ */
 async function lockShelves(
   work: Work,
   customerId: string,
@@ -40,7 +43,9 @@ async function lockShelves(
     select now(), (
       select to_json(a) from (
         select label, line1, line2, city, postcode, lat, lng, approximate
-        from addresses where id = ${addressId} and user_id = ${customerId}) a
+        from users u join addresses a on a.user_id = u.id
+        where u.id = ${customerId} and a.id = ${addressId} and u.erased_at is null
+        for key share of u) a
     ) as address, (
       select json_agg(offer)
       from unnest(${cart.map((wanted) => wanted.productId).sort()}::uuid[]) as wanted (id), lateral (
@@ -102,7 +107,8 @@ export async function placeOrders(
 
   const createdAt = at?.toISOString() ?? shelves.now;
   const deadline = Date.parse(createdAt) + settings.paymentWindowSeconds * 1000;
-  const orders = await insertOrders(work, splitByStore(cart, offers), {
+  const parts = splitByStore(cart, offers);
+  const shared: SharedPart = {
     customerId: customer.id,
     customerName: customer.name,
     partnerId: null,
@@ -115,8 +121,11 @@ export async function placeOrders(
     status: 'placed',
     statusLog: [{ status: 'placed', at: createdAt, by: 'customer' }],
     createdAt,
-  });
-  await holdGoods(work, orders, { actor: 'customer', actorId: customer.id, at });
+  };
+  const [orders] = await Promise.all([
+    insertOrders(work, parts, shared),
+    holdGoods(work, parts, { actor: 'customer', actorId: customer.id, at }),
+  ]);
 
   work.emit({ type: 'changed', userId: customer.id, topics: ['orders'] });
   if (payMethod === 'cod') for (const order of orders) announceNewOrder(work, order);

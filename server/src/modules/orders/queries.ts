@@ -16,7 +16,7 @@ import { localDay, startOf } from '../../platform/calendar';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database';
 import { notFound } from '../../platform/errors';
-import { readCursor, toPage } from '../../platform/paging';
+import { pageLimit, readCursor, toPage } from '../../platform/paging';
 import { earnedSince } from '../settlements';
 import { countLowStock, findFollowUp } from '../stock';
 import { awaitsStockFollowUp } from './actions';
@@ -43,7 +43,7 @@ export async function listOrders(
   const statuses = (tab ? vendorTabStatuses[tab] : orderStatuses).filter(
     (status) => !productId || holdingStatuses.includes(status),
   );
-  const newest = sql`order by created_at desc, number desc limit ${limit + 1}`;
+  const newest = sql`order by created_at desc, number desc ${pageLimit(limit)}`;
   const matching = sql`
     select ${orderColumns} from orders o
     where ${visibleTo(viewer)} and (created_at, number) < (${time}::timestamptz, ${number}::bigint)

@@ -12,7 +12,7 @@ import { localDay, mondayOf, startOf } from '../../platform/calendar';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database';
 import { notFound } from '../../platform/errors';
-import { readCursor, toPage } from '../../platform/paging';
+import { pageLimit, readCursor, toPage } from '../../platform/paging';
 
 const weekAndSeq = z.tuple([z.iso.date().regex(/^[12]/), z.int()]);
 
@@ -28,7 +28,7 @@ export async function listSettlements(
       from settlement_lines where settlement_id = s.id) as order_ids
     from settlements s
     where payee_id = ${payeeId} and (period_start, seq) < (${week}::date, ${seq}::bigint)
-    order by period_start desc, seq desc limit ${limit + 1}`.execute(db);
+    order by period_start desc, seq desc ${pageLimit(limit)}`.execute(db);
   return toPage(rows, limit, (row) => [row.periodStart, row.seq]);
 }
 

@@ -10,7 +10,7 @@ import * as z from 'zod';
 import type { Db } from '../../platform/database';
 import { when } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
-import { readCursor, toPage } from '../../platform/paging';
+import { pageLimit, readCursor, toPage } from '../../platform/paging';
 import { moveColumns } from './ledger';
 
 const moveKey = z.tuple([fields.instant, z.int()]);
@@ -35,7 +35,7 @@ export async function listMoves(
       ${when(kind, sql`and m.kind = ${kind}`)}
       ${when(batchId, sql`and m.batch_id = ${batchId}`)}
       ${when(after, sql`and (m.at, m.id) < (${after?.[0]}, ${after?.[1]})`)}
-    order by m.at desc, m.id desc limit ${limit + 1}`.execute(db);
+    order by m.at desc, m.id desc ${pageLimit(limit)}`.execute(db);
   return toPage(rows, limit, (move) => [move.at, Number(move.id)]);
 }
 

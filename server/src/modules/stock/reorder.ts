@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../../platform/database';
 import { when } from '../../platform/database/fragments';
-import { readCursor, toPage } from '../../platform/paging';
+import { pageLimit, readCursor, toPage } from '../../platform/paging';
 import { atLevel } from './levels';
 import { recentMoves } from './recent-moves';
 
@@ -50,6 +50,6 @@ export async function listReorder(
     )
     select * from lines
     ${when(after, sql`where (urgency, product_id) > (${after?.[0]}, ${after?.[1]})`)}
-    order by urgency, product_id limit ${limit + 1}`.execute(db);
+    order by urgency, product_id ${pageLimit(limit)}`.execute(db);
   return toPage(rows, limit, (line) => [line.urgency, line.productId]);
 }

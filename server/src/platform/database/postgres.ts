@@ -20,6 +20,7 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
     ...config,
     Client: MarketplaceClient,
     max: POOL_SIZE,
+    pipeline: true,
     // A connection is worth keeping: it holds the prepared statements.
     idleTimeoutMillis: 600_000,
     onConnect: (client) => client.query(SESSION_SETTINGS),
