@@ -1,5 +1,6 @@
 import { checkScreen, expect, test } from './support';
-import { button, field, fillIn } from './support/entry-steps';
+import { fillIn } from './support/entry-steps';
+import { button, field } from './support/locators';
 
 const street = { 'Street and number': '8 Quay Road', Postcode: '10001', Label: 'Work' };
 

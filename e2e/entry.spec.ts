@@ -2,15 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { newPhone, STAND_IN_CODE } from '../test-support/fixtures';
 import { checkScreen, expect, test } from './support';
-import {
-  askForCode,
-  button,
-  chooseLogo,
-  field,
-  fillIn,
-  fillRegistration,
-  startAs,
-} from './support/entry-steps';
+import { askForCode, chooseLogo, fillIn, fillRegistration, startAs } from './support/entry-steps';
+import { button, field } from './support/locators';
 
 const heading = (page, name) => page.getByRole('heading', { name });
 

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { checkScreen, expect, test } from './support';
-import { button, chooseLogo, field, fillIn } from './support/entry-steps';
+import { chooseLogo, fillIn } from './support/entry-steps';
+import { button, field } from './support/locators';
 
 test('a customer changes their details and notifications, and asks for deletion', async ({
   market,

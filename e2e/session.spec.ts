@@ -1,6 +1,7 @@
 import { STAND_IN_CODE } from '../test-support/fixtures';
 import { checkScreen, expect, test } from './support';
-import { askForCode, button, field, signOut } from './support/entry-steps';
+import { askForCode, signOut } from './support/entry-steps';
+import { button, field } from './support/locators';
 
 test.describe(() => {
   test.use({ ownServer: { CODE_RESEND_SECONDS: '0' } });

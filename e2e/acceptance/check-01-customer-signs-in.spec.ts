@@ -1,6 +1,7 @@
 import { newPhone, STAND_IN_CODE } from '../../test-support/fixtures';
 import { expect, test } from '../support';
-import { askForCode, field, startAs } from '../support/entry-steps';
+import { askForCode, startAs } from '../support/entry-steps';
+import { field } from '../support/locators';
 
 test('check 1: a new customer signs in, and finds Home and an empty cart', async ({ page }) => {
   await startAs(page, 'Shop');

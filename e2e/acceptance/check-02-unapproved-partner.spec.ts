@@ -1,6 +1,7 @@
 import { newPhone, STAND_IN_CODE } from '../../test-support/fixtures';
 import { checkScreen, expect, test } from '../support';
-import { askForCode, button, field, startAs } from '../support/entry-steps';
+import { askForCode, startAs } from '../support/entry-steps';
+import { button, field } from '../support/locators';
 
 test('check 2: a number that is not an approved partner is refused', async ({ page, market }) => {
   const pending = newPhone();

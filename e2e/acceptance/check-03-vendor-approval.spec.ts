@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support';
-import { button, fillRegistration, startAs } from '../support/entry-steps';
+import { fillRegistration, startAs } from '../support/entry-steps';
+import { button } from '../support/locators';
 
 test('check 3: a new vendor awaits approval, then reopens the app on the Dashboard', async ({
   page,

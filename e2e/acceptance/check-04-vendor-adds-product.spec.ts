@@ -1,5 +1,5 @@
 import { checkScreen, expect, test } from '../support';
-import { button, field, shown } from '../support/seller-steps';
+import { button, field, mentioned } from '../support/locators';
 
 test('check 4: a product added with price 1500 and stock 3 is found, and shows "Only 3 left"', async ({
   market,
@@ -7,7 +7,7 @@ test('check 4: a product added with price 1500 and stock 3 is found, and shows "
 }) => {
   const vendor = await market.vendor();
   const shop = await openAs(vendor, '/sell/products');
-  await expect(shown(shop, 'Add your first product')).toBeVisible();
+  await expect(mentioned(shop, 'Add your first product')).toBeVisible();
   await checkScreen(shop, 'products-empty');
 
   await button(shop, 'Add product').click();
@@ -28,5 +28,5 @@ test('check 4: a product added with price 1500 and stock 3 is found, and shows "
     .first()
     .click();
   await expect(phone.getByRole('heading', { name: 'Quince marmalade' }).first()).toBeVisible();
-  await expect(shown(phone, 'Only 3 left')).toBeVisible();
+  await expect(mentioned(phone, 'Only 3 left')).toBeVisible();
 });

@@ -1,5 +1,6 @@
-import { button, fillCart, openTab, ordersOf, shown, stockOf } from '../shop/steps';
+import { fillCart, ordersOf, stockOf } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { button, openTab, shown } from '../support/locators';
 
 test("check 5: a cash checkout from two stores makes two orders, and each store's stock falls", async ({
   market,

@@ -1,5 +1,6 @@
-import { button, checkOut, fillCart, ordersOf, quantityOf, shown, stockOf } from '../shop/steps';
+import { checkOut, fillCart, ordersOf, quantityOf, stockOf } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { button, shown } from '../support/locators';
 
 test('check 6: with stock 1 and 2 in the cart, checkout is refused and the line becomes 1', async ({
   market,

@@ -1,6 +1,7 @@
 import { placedOrder, reachedStep } from '../orders/steps';
-import { button, shown, stockOf } from '../shop/steps';
+import { stockOf } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { button, shown } from '../support/locators';
 
 test('check 7: a rejected order notifies the customer and restores the stock', async ({
   market,

@@ -1,6 +1,6 @@
 import { placedOrder, reachedStep } from '../orders/steps';
-import { button } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { button } from '../support/locators';
 
 test('check 8: an accepted order shows no cancel option', async ({ market, openAs }) => {
   const placed = await placedOrder(market);

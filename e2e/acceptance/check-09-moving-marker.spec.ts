@@ -1,7 +1,7 @@
 import { homeAddress } from '../../test-support/fixtures';
 import { atTheStore, placedOrder, reachedStep } from '../orders/steps';
-import { button } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { button } from '../support/locators';
 
 test('check 9: after pickup the customer sees Out for delivery and a marker that moves', async ({
   market,

@@ -1,6 +1,6 @@
 import { atTheStore, enterCode, orderOnTheRoad } from '../orders/steps';
-import { button, shown } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { button, shown } from '../support/locators';
 
 test('check 10: five wrong codes lock Delivered for 10 minutes, and the right one then works', async ({
   market,

@@ -1,5 +1,5 @@
-import { shown } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { shown } from '../support/locators';
 
 test('check 11: orders of 1000 and 2000 at 10% settle as gross 3000, commission 300, net 2700', async ({
   market,

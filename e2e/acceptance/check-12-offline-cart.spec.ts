@@ -1,5 +1,6 @@
-import { button, fillCart, openTab, ordersOf, quantityOf, shown } from '../shop/steps';
+import { fillCart, ordersOf, quantityOf } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
+import { button, openTab, shown } from '../support/locators';
 
 test('check 12: in airplane mode the cart is intact, and Checkout shows the offline notice', async ({
   market,

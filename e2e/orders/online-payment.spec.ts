@@ -1,6 +1,7 @@
-import { button, shown, stockOf } from '../shop/steps';
+import { stockOf } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
 import { placedOrder, reachedStep } from './steps';
+import { button, shown } from '../support/locators';
 
 test('a declined payment can be retried, and cancelling refunds it', async ({ market, openAs }) => {
   const { vendor, customer } = await placedOrder(market, 'online');

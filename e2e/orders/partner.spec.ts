@@ -1,7 +1,7 @@
-import { button, openTab, shown } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
 import { signOut } from '../support/entry-steps';
 import { atTheStore, orderOnTheRoad, placedOrder } from './steps';
+import { button, openTab, shown } from '../support/locators';
 
 test('a declined job goes back to the operator', async ({ market, openAs }) => {
   const [placed, partner] = await Promise.all([placedOrder(market), market.partner()]);

@@ -1,8 +1,8 @@
 import type { PayMethod } from '@marketplace/contract';
 import type { Locator, Page } from '@playwright/test';
 import { storeAddress } from '../../test-support/fixtures';
-import { button } from '../shop/steps';
 import type { Market } from '../support';
+import { button } from '../support/locators';
 
 /** A phone at the store, with location allowed. */
 export const atTheStore = {

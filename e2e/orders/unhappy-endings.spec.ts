@@ -1,6 +1,7 @@
-import { button, shown, stockOf } from '../shop/steps';
+import { stockOf } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
 import { atTheStore, orderOnTheRoad, placedOrder, reachedStep } from './steps';
+import { button, shown } from '../support/locators';
 
 test('rejecting with "none left" keeps the goods off sale', async ({ market, openAs }) => {
   const { vendor, honey, order } = await placedOrder(market);

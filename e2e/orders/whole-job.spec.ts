@@ -1,6 +1,7 @@
-import { button, fillCart, openTab, shown } from '../shop/steps';
+import { fillCart } from '../shop/steps';
 import { checkScreen, expect, test } from '../support';
 import { atTheStore, enterCode, reachedStep, readHandoverCode } from './steps';
+import { button, openTab, shown } from '../support/locators';
 
 test('an order goes from a two-store cart to the door, live on three phones', async ({
   market,

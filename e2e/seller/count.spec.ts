@@ -1,15 +1,13 @@
 import { checkScreen, expect, test } from '../support';
 import {
   bulkProductsSql,
-  button,
   expectRow,
   expectSaved,
-  field,
   ledgerOf,
   loseReplies,
   scan,
-  shown,
 } from '../support/seller-steps';
+import { button, field, mentioned } from '../support/locators';
 
 test('a category is counted offline, and the count survives a restart', async ({
   market,
@@ -25,7 +23,7 @@ test('a category is counted offline, and the count survives a restart', async ({
   await button(phone, 'What to count: Whole store').click();
   await phone.getByRole('radio', { name: 'Drinks' }).click();
   await button(phone, 'Start counting').click();
-  await expect(shown(phone, '0 of 3 counted')).toBeVisible();
+  await expect(mentioned(phone, '0 of 3 counted')).toBeVisible();
 
   await phone.context().setOffline(true);
   await scan(phone, '0049000000443', '49000000443', '049000000443');
@@ -45,9 +43,9 @@ test('a category is counted offline, and the count survives a restart', async ({
   await phone.getByRole('tab', { name: 'To count' }).click();
   await expect(field(phone, 'Count of Cola')).toBeHidden();
   await button(phone, 'Review').click();
-  await expect(shown(phone, '1 product was not counted')).toBeVisible();
+  await expect(mentioned(phone, '1 product was not counted')).toBeVisible();
   await button(phone, 'Apply count').click();
-  await expect(shown(phone, 'Count applied to 2 products')).toBeVisible();
+  await expect(mentioned(phone, 'Count applied to 2 products')).toBeVisible();
   await expectSaved(vendor, cola, [3, 0, 3]);
   await expectSaved(vendor, tonic, [0, 0, 0]);
   await expectSaved(vendor, cider, [10, 0, 10]);
@@ -66,7 +64,7 @@ test('the review shows a sale entered late, and a stale line is counted again', 
   await field(phone, 'Count of Tea').fill('9');
   await field(phone, 'Count of Jam').fill('6 jars');
   await button(phone, 'Review').click();
-  await expect(shown(phone, 'Check Jam before you review')).toBeVisible();
+  await expect(mentioned(phone, 'Check Jam before you review')).toBeVisible();
   await field(phone, 'Count of Jam').fill('6');
   await button(phone, 'Clear search').click();
   await checkScreen(phone, 'count-typed');
@@ -85,7 +83,7 @@ test('the review shows a sale entered late, and a stale line is counted again', 
   await expect(phone.getByRole('group', { name: 'Tea' })).toContainText('Expected 9 · Counted 9');
   await button(phone, 'Apply count').click();
 
-  await expect(shown(phone, '1 product needs counting again')).toBeVisible();
+  await expect(mentioned(phone, '1 product needs counting again')).toBeVisible();
   await checkScreen(phone, 'count-stale');
   await field(phone, 'Count of Jam').fill('5');
   await button(phone, 'Review').click();
@@ -108,7 +106,7 @@ test('a count whose reply is lost is finished after a restart, and applied once'
   await expect(button(phone, 'Apply count')).toBeEnabled();
   const stopLosing = await loseReplies(phone, '/stock-counts');
   await button(phone, 'Apply count').click();
-  await expect(shown(phone, 'Finish applying the count')).toBeVisible();
+  await expect(mentioned(phone, 'Finish applying the count')).toBeVisible();
   await stopLosing();
 
   await phone.goto('/sell/stock/count');
@@ -123,7 +121,7 @@ test('a sheet of several pages is all on the phone', async ({ market, openAs }) 
   await market.sql(bulkProductsSql(vendor, 2100));
   const phone = await openAs(vendor, '/sell/stock/count');
   await button(phone, 'Start counting').click();
-  await expect(shown(phone, '0 of 2,100 counted')).toBeVisible();
+  await expect(mentioned(phone, '0 of 2,100 counted')).toBeVisible();
   await phone.context().setOffline(true);
   await scan(phone, 'w02100');
   await expect(field(phone, 'Count of Item 02100')).toHaveValue('1');

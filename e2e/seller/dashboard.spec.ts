@@ -1,5 +1,6 @@
 import { checkScreen, expect, test } from '../support';
-import { button, shown, stockRow } from '../support/seller-steps';
+import { stockRow } from '../support/seller-steps';
+import { button, mentioned } from '../support/locators';
 
 test('the dashboard follows orders live, and each figure opens its list', async ({
   market,
@@ -9,7 +10,7 @@ test('the dashboard follows orders live, and each figure opens its list', async 
   const customer = await market.customer({ name: 'Ines Duarte' });
   const phone = await openAs(vendor, '/sell');
   const figure = (text) => phone.getByRole('button', { name: text });
-  await expect(shown(phone, 'No orders yet')).toBeVisible();
+  await expect(mentioned(phone, 'No orders yet')).toBeVisible();
   await checkScreen(phone, 'dashboard-empty');
 
   const tea = await market.product(vendor, { name: 'Tea', stock: 8, price: 1000 });
@@ -60,12 +61,12 @@ test('the reorder list forecasts, says when it cannot, and is shared as text', a
   const permissions = ['clipboard-read', 'clipboard-write'];
   const phone = await openAs(vendor, '/sell/stock/reorder', { permissions });
   await expect(button(phone, 'Milk 6 left · 2 a day · lasts 3 days 8 to order')).toBeVisible();
-  await expect(shown(phone, 'No forecast: under 7 days of history')).toBeVisible();
+  await expect(mentioned(phone, 'No forecast: under 7 days of history')).toBeVisible();
   await checkScreen(phone, 'reorder');
 
   await button(phone, 'Share').click();
   await button(phone, 'Copy the list').click();
-  await expect(shown(phone, 'Copied')).toBeVisible();
+  await expect(mentioned(phone, 'Copied')).toBeVisible();
   await checkScreen(phone, 'reorder-share');
   expect(await phone.evaluate(() => navigator.clipboard.readText())).toMatch(
     /^Order for Corner Dairy, .*\n\n8 × Milk \(MLK-1\)\nKefir: 2 left$/,

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { checkScreen, expect, test } from '../support';
-import { button, expectSaved, field, shown } from '../support/seller-steps';
+import { expectSaved } from '../support/seller-steps';
+import { button, field, mentioned } from '../support/locators';
 
 async function photo(background) {
   const create = { width: 64, height: 64, channels: 3, background } as const;
@@ -33,7 +34,7 @@ test('the editor marks each mistake, keeps what was typed, and saves every field
     'Enter a price',
     'Enter a whole number',
   ]) {
-    await expect(shown(phone, message)).toBeVisible();
+    await expect(mentioned(phone, message)).toBeVisible();
   }
   await checkScreen(phone, 'editor-errors');
 
@@ -80,7 +81,7 @@ test('the editor marks each mistake, keeps what was typed, and saves every field
   await expect(tile(phone, 'Honey')).toBeHidden();
   await expect(tile(phone, 'Rye loaf')).toBeVisible();
   await phone.getByRole('searchbox').fill('honey');
-  await expect(shown(phone, 'No products found')).toBeVisible();
+  await expect(mentioned(phone, 'No products found')).toBeVisible();
 });
 
 test('the editor asks before edits are lost, and its stock field adjusts', async ({
@@ -116,13 +117,13 @@ test('an archived product leaves the list and can be brought back', async ({ mar
   await tile(phone, 'Honey').click();
   await button(phone, 'Archive product').click();
   await button(phone, 'Archive').click();
-  await expect(shown(phone, 'Add your first product')).toBeVisible();
+  await expect(mentioned(phone, 'Add your first product')).toBeVisible();
   await phone.getByRole('radio', { name: 'Archived' }).click();
   await tile(phone, 'Honey').click();
   await expect(button(phone, 'Bring back')).toBeVisible();
   await checkScreen(phone, 'editor-archived');
   await button(phone, 'Bring back').click();
-  await expect(shown(phone, 'Honey is back')).toBeVisible();
+  await expect(mentioned(phone, 'Honey is back')).toBeVisible();
   await button(phone, 'Back').click();
   await phone.getByRole('radio', { name: 'All' }).click();
   await expect(tile(phone, 'Honey')).toBeVisible();
@@ -141,10 +142,10 @@ test('photos: six at most, bad files refused, a failed one sent again, any one t
     ...png,
     buffer: Buffer.concat([png.buffer, Buffer.alloc(5 * 2 ** 20)]),
   });
-  await expect(shown(phone, 'A photo can be at most 5 MB')).toBeVisible();
+  await expect(mentioned(phone, 'A photo can be at most 5 MB')).toBeVisible();
   await pickFromLibrary(phone, { ...png, buffer: Buffer.from('not a picture') });
   await expect(phone.getByRole('alert')).not.toContainText('5 MB');
-  await expect(shown(phone, '0 of 6')).toBeVisible();
+  await expect(mentioned(phone, '0 of 6')).toBeVisible();
 
   await phone.route('**/photos', (route) => route.abort(), { times: 1 });
   await pickFromLibrary(phone, png);

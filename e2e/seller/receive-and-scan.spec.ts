@@ -1,14 +1,6 @@
 import { checkScreen, expect, test } from '../support';
-import {
-  button,
-  expectRow,
-  expectSaved,
-  field,
-  ledgerOf,
-  loseReplies,
-  scan,
-  shown,
-} from '../support/seller-steps';
+import { expectRow, expectSaved, ledgerOf, loseReplies, scan } from '../support/seller-steps';
+import { button, field, mentioned } from '../support/locators';
 
 test('a delivery survives a restart, and a lost reply cannot add it twice', async ({
   market,
@@ -23,7 +15,7 @@ test('a delivery survives a restart, and a lost reply cannot add it twice', asyn
   await field(phone, 'Cost of Jam').fill('two');
   await field(phone, 'Reference (optional)').fill('Note 77');
   await button(phone, 'Save delivery').click();
-  await expect(shown(phone, 'Check Jam before saving')).toBeVisible();
+  await expect(mentioned(phone, 'Check Jam before saving')).toBeVisible();
   await field(phone, 'Cost of Jam').fill('2');
 
   await phone.goto('/sell/stock');
@@ -31,7 +23,7 @@ test('a delivery survives a restart, and a lost reply cannot add it twice', asyn
   await expect(field(phone, 'Reference (optional)')).toHaveValue('Note 77');
   const stopLosing = await loseReplies(phone, '/stock-moves');
   await button(phone, 'Save delivery').click();
-  await expect(shown(phone, 'This may already be saved')).toBeVisible();
+  await expect(mentioned(phone, 'This may already be saved')).toBeVisible();
   await stopLosing();
   await phone.reload();
   await expect(field(phone, 'Quantity of Tea')).not.toBeEditable();
@@ -44,9 +36,9 @@ test('a delivery survives a restart, and a lost reply cannot add it twice', asyn
   await button(phone, 'All changes').click();
   await checkScreen(phone, 'history-filter');
   await phone.getByRole('radio', { name: 'Received' }).click();
-  await expect(shown(phone, /^Opening stock/)).toHaveCount(0);
+  await expect(mentioned(phone, /^Opening stock/)).toHaveCount(0);
   await phone.getByRole('button', { name: /^Jam Received/ }).click();
-  await expect(shown(phone, /^\+4$/)).toBeVisible();
+  await expect(mentioned(phone, /^\+4$/)).toBeVisible();
   await checkScreen(phone, 'batch');
   await button(phone, 'Undo this change').click();
   await button(phone, 'Undo').click();
@@ -69,7 +61,7 @@ test('a scan finds a product, and an unknown code is attached to one', async ({
   await expectSaved(vendor, tea, [8, 0, 8]);
 
   await scan(phone, '4006381333931');
-  await expect(shown(phone, 'No product has the code 4006381333931')).toBeVisible();
+  await expect(mentioned(phone, 'No product has the code 4006381333931')).toBeVisible();
   await checkScreen(phone, 'scan-unknown');
   await phone.getByRole('button', { name: 'Attach to a product' }).click();
   const jam = phone.getByRole('dialog').getByRole('button', { name: /^Jam/ });
@@ -90,9 +82,9 @@ test('unknown codes in a delivery wait in turn, and one becomes a product with i
 }) => {
   const phone = await openAs(await market.vendor(), '/sell/stock/receive');
   await scan(phone, '9300650658615', '9300650658615');
-  await expect(shown(phone, 'No product has the code 9300650658615')).toBeVisible();
+  await expect(mentioned(phone, 'No product has the code 9300650658615')).toBeVisible();
   await scan(phone, '777000777');
-  await expect(shown(phone, '1 more unknown code follows')).toBeVisible();
+  await expect(mentioned(phone, '1 more unknown code follows')).toBeVisible();
   await phone.getByRole('button', { name: 'Create a product' }).click();
   await expect(field(phone, 'Barcode')).toHaveValue('9300650658615');
   await field(phone, 'Name').fill('Yeast spread');
@@ -102,5 +94,5 @@ test('unknown codes in a delivery wait in turn, and one becomes a product with i
   await button(phone, 'Save').click();
   await expect(field(phone, 'Quantity of Yeast spread')).toHaveValue('2');
   await button(phone, 'Skip').click();
-  await expect(shown(phone, 'No product has the code')).toBeHidden();
+  await expect(mentioned(phone, 'No product has the code')).toBeHidden();
 });

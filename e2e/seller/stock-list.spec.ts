@@ -1,15 +1,13 @@
 import { checkScreen, expect, test } from '../support';
 import {
   bulkProductsSql,
-  button,
   expectRow,
   expectSaved,
-  field,
   ledgerOf,
   loseReplies,
-  shown,
   stockRow,
 } from '../support/seller-steps';
+import { button, field, mentioned } from '../support/locators';
 
 test('rapid taps show before the server answers, and are all saved', async ({ market, openAs }) => {
   const vendor = await market.vendor();
@@ -45,7 +43,7 @@ test('a tap whose reply is lost is saved once, across a restart', async ({ marke
   await phone.reload();
   await expectRow(phone, 'Tea', [9, 0, 9]);
   await stopLosing();
-  await expect(shown(phone, /^Saved$/)).toBeVisible();
+  await expect(mentioned(phone, /^Saved$/)).toBeVisible();
   expect(await ledgerOf(vendor, tea)).toEqual(['opening 10', 'sold_in_shop -1']);
   await button(phone, 'Undo').click();
   await expectRow(phone, 'Tea', [10, 0, 10]);
@@ -63,15 +61,15 @@ test('taps made offline are sent later, and one that is refused says why', async
   await phone.context().setOffline(true);
   await button(phone, 'Sell one Jam').click();
   await button(phone, 'Sell one Tea').click();
-  await expect(shown(phone, '2 changes to send when online')).toBeVisible();
+  await expect(mentioned(phone, '2 changes to send when online')).toBeVisible();
   await checkScreen(phone, 'stock-offline');
   await vendor.call('POST /stock-moves', {
     body: { kind: 'expired', lines: [{ productId: jam.id, delta: -1 }] },
   });
 
   await phone.context().setOffline(false);
-  await expect(shown(phone, 'Not saved: Sold 1 × Jam')).toBeVisible();
-  await expect(shown(phone, 'Jam has only 0 on hand')).toBeVisible();
+  await expect(mentioned(phone, 'Not saved: Sold 1 × Jam')).toBeVisible();
+  await expect(mentioned(phone, 'Jam has only 0 on hand')).toBeVisible();
   await expectSaved(vendor, tea, [9, 0, 9]);
   await checkScreen(phone, 'stock-refused');
 });
@@ -105,7 +103,7 @@ test('"Set to" is refused when the figure moved, and keeps what was typed', asyn
   await stockRow(phone, 'Tea').click();
   await phone.getByRole('tab', { name: 'Set to' }).click();
   await field(phone, 'New figure on hand').fill('5000000');
-  await expect(shown(phone, 'Enter 1,000,000 or less')).toBeVisible();
+  await expect(mentioned(phone, 'Enter 1,000,000 or less')).toBeVisible();
   await field(phone, 'New figure on hand').fill('7');
   await field(phone, 'Note (optional)').fill('Top shelf');
   await vendor.call('POST /stock-moves', {
@@ -113,7 +111,7 @@ test('"Set to" is refused when the figure moved, and keeps what was typed', asyn
   });
 
   await button(phone, 'Save').click();
-  await expect(shown(phone, 'on hand has just changed to 9')).toBeVisible();
+  await expect(mentioned(phone, 'on hand has just changed to 9')).toBeVisible();
   await expect(field(phone, 'New figure on hand')).toHaveValue('7');
   await expect(field(phone, 'Note (optional)')).toHaveValue('Top shelf');
   await checkScreen(phone, 'adjust-moved');
@@ -144,7 +142,7 @@ test('the tiles filter the list, and a shortage leads to its orders', async ({
   await expect(stockRow(phone, 'Jam')).toBeHidden();
   await stockRow(phone, name).click();
   await button(phone.getByRole('dialog'), 'History').click();
-  await expect(shown(phone, 'Short by 2')).toBeVisible();
+  await expect(mentioned(phone, 'Short by 2')).toBeVisible();
   await checkScreen(phone, 'product-short');
   await phone.getByRole('button', { name: new RegExp(`^Order.#${order.number} .*× 3`) }).click();
   await expect(phone).toHaveURL(new RegExp(`/sell/order/${order.id}`));

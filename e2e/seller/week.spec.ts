@@ -1,14 +1,6 @@
 import { checkScreen, expect, test } from '../support';
-import {
-  button,
-  expectRow,
-  expectSaved,
-  field,
-  ledgerOf,
-  scan,
-  shown,
-  stockRow,
-} from '../support/seller-steps';
+import { expectRow, expectSaved, ledgerOf, scan, stockRow } from '../support/seller-steps';
+import { button, field, mentioned } from '../support/locators';
 
 test("a shop's week: every figure on the screen is the figure on the shelf", async ({
   market,
@@ -32,7 +24,7 @@ test("a shop's week: every figure on the screen is the figure on the shelf", asy
   await test.step('Monday: a delivery', async () => {
     await button(phone, 'Stock').click();
     await button(phone, 'Receive').click();
-    await expect(shown(phone, 'What came in?')).toBeVisible();
+    await expect(mentioned(phone, 'What came in?')).toBeVisible();
     await checkScreen(phone, 'receive-empty');
     await scan(phone, '0012345678905');
     await field(phone, 'Quantity of Milk').fill('24');
@@ -43,7 +35,7 @@ test("a shop's week: every figure on the screen is the figure on the shelf", asy
     await field(phone, 'Reference (optional)').fill('Valley Farms 1182');
     await checkScreen(phone, 'receive');
     await button(phone, 'Save delivery').click();
-    await expect(shown(phone, 'Received 36 units')).toBeVisible();
+    await expect(mentioned(phone, 'Received 36 units')).toBeVisible();
     await expectRow(phone, 'Milk', [28, 0, 28]);
     await expectRow(phone, 'Eggs', [18, 0, 18]);
   });
@@ -130,14 +122,14 @@ test("a shop's week: every figure on the screen is the figure on the shelf", asy
     await checkScreen(phone, 'history');
     await back();
     await button(phone, 'Value').click();
-    await expect(shown(phone, '$19.80')).toBeVisible();
-    await expect(shown(phone, '1 product has no cost')).toBeVisible();
+    await expect(mentioned(phone, '$19.80')).toBeVisible();
+    await expect(mentioned(phone, '1 product has no cost')).toBeVisible();
     await expect(
       phone.getByRole('button', { name: 'Missing at a count 2 units $2.20' }),
     ).toBeVisible();
     await checkScreen(phone, 'value');
     await phone.getByRole('button', { name: 'Damaged 2 units $2.20' }).click();
-    await expect(shown(phone, 'Dropped a crate')).toBeVisible();
-    await expect(shown(phone, 'Valley Farms 1182')).toHaveCount(0);
+    await expect(mentioned(phone, 'Dropped a crate')).toBeVisible();
+    await expect(mentioned(phone, 'Valley Farms 1182')).toHaveCount(0);
   });
 });

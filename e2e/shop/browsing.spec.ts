@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { checkScreen, expect, test } from '../support';
-import { button, openTab, quantityOf, shown } from './steps';
+import { quantityOf } from './steps';
+import { button, openTab, shown } from '../support/locators';
 
 const uniqueWord = () => `lot${randomInt(1e8, 1e9)}`;
 

@@ -1,5 +1,6 @@
 import { checkScreen, expect, test } from '../support';
-import { button, checkOut, fillCart, ordersOf, quantityOf, shown, stockOf } from './steps';
+import { checkOut, fillCart, ordersOf, quantityOf, stockOf } from './steps';
+import { button, shown } from '../support/locators';
 
 test('the cart changes, undoes a removal and survives a restart', async ({ market, openAs }) => {
   const rice = await market.product(await market.vendor(), { name: 'Rice', price: 250, stock: 3 });

@@ -2,18 +2,10 @@ import type { VendorProduct } from '@marketplace/contract';
 import type { Locator, Page } from '@playwright/test';
 import type { Customer, Vendor } from '../../test-support/fixtures';
 import { expect } from '../support';
-
-export const button = (phone: Page | Locator, name: string): Locator =>
-  phone.getByRole('button', { name, exact: true });
-
-export const shown = (phone: Page, text: string | RegExp): Locator =>
-  phone.getByText(text, { exact: true }).filter({ visible: true });
+import { button, shown } from '../support/locators';
 
 export const quantityOf = (phone: Page, name: string): Locator =>
   phone.getByRole('group', { name, exact: true }).getByText(/^\d+$/);
-
-export const openTab = (phone: Page, name: string): Promise<void> =>
-  phone.getByRole('tab', { name }).click();
 
 /** Adds each product from its own page, and ends in the cart. */
 export async function fillCart(phone: Page, lines: [VendorProduct, number][]): Promise<void> {

@@ -1,11 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { newPhone } from '../../test-support/fixtures';
-
-export const button = (scope: Page | Locator, name: string | RegExp): Locator =>
-  scope.getByRole('button', { name, exact: true });
-
-export const field = (scope: Page | Locator, name: string): Locator =>
-  scope.getByRole('textbox', { name, exact: true });
+import { button, field } from './locators';
 
 export async function fillIn(scope: Page | Locator, values: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(values)) await field(scope, name).fill(value);

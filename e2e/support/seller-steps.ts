@@ -2,18 +2,7 @@ import type { VendorProduct } from '@marketplace/contract';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Vendor } from '../../test-support/fixtures';
 
-type Scope = Page | Locator;
 type Figures = [onHand: number, committed: number, stock: number];
-
-export const button = (scope: Scope, name: string): Locator =>
-  scope.getByRole('button', { name, exact: true });
-
-export const field = (scope: Scope, name: string): Locator =>
-  scope.getByRole('textbox', { name, exact: true });
-
-/** Text on the screen in front, since those under it stay in the page. */
-export const shown = (page: Page, text: string | RegExp): Locator =>
-  page.getByText(text).filter({ visible: true });
 
 /** The part of a stock row that opens the adjustment sheet. */
 export const stockRow = (page: Page, name: string): Locator =>
