@@ -28,6 +28,10 @@ export const useLastQuickMove = create<{ saved: (QuickMove & { batchId: string }
   saved: null,
 }));
 
+export function forgetLastQuickMove(): void {
+  useLastQuickMove.setState({ saved: null });
+}
+
 let started = false;
 let sending = false;
 /** The retry key of the run that further taps may still join. */
@@ -91,7 +95,7 @@ export function tapStock(product: VendorProduct, step: 1 | -1): void {
     const { id: productId, name } = product;
     addQuickMove({ retryKey: openRun, productId, name, delta: step, tried: false }, product);
   }
-  useLastQuickMove.setState({ saved: null });
+  forgetLastQuickMove();
   sendAfter(RUN_GAP_MS);
 }
 
@@ -105,6 +109,6 @@ export function startQuickMoves(): () => void {
     openRun = undefined;
     clearTimeout(timer);
     stopListening();
-    useLastQuickMove.setState({ saved: null });
+    forgetLastQuickMove();
   };
 }

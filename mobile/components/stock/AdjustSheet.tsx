@@ -20,11 +20,13 @@ import {
 import { type AdjustmentForm, useAdjustment } from '@/hooks/stock/use-adjustment';
 import { useFreshProduct } from '@/hooks/stock/use-fresh-product';
 import { useLiveProduct } from '@/hooks/stock/use-live-product';
+import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { useOnline } from '@/hooks/use-online';
 import type { ApiError } from '@/lib/api';
 import { adjustModes } from '@/lib/stock/adjustment';
 import { t } from '@/lib/text';
 import { hideToast } from '@/stores/overlays';
+import { forgetLastQuickMove } from '@/stores/quick-move-sender';
 
 import { FigureStrip } from './FigureStrip';
 import { QuantityInput } from './QuantityInput';
@@ -95,10 +97,14 @@ export function AdjustSheet({
   const product = useLiveProduct(useFreshProduct(opened));
   const form = useAdjustment(product, onClose);
   const online = useOnline();
+  const keyboardOpen = useKeyboardOpen();
   const { outcome } = form.plan;
 
-  // A toast of an earlier change would cover this one's result.
-  useEffect(hideToast, []);
+  // An earlier change's Undo would cover this one's result, and could be taken for its own.
+  useEffect(() => {
+    hideToast();
+    forgetLastQuickMove();
+  }, []);
 
   const leave = async (then?: () => void): Promise<void> => {
     if (form.typed && !(await confirmDiscard())) return;
@@ -125,25 +131,28 @@ export function AdjustSheet({
         </>
       }
     >
-      <View className="-my-1 flex-row flex-wrap gap-x-2">
-        <Button
-          size="small"
-          variant="outline"
-          icon="ban-outline"
-          label={t('stock.adjust.soldOut')}
-          disabled={!online || form.busy || product.stock === 0}
-          onPress={form.markSoldOut}
-        />
-        {historyLink && (
+      {/* On a small phone, the keyboard leaves room for the quantity or for these. */}
+      {!keyboardOpen && (
+        <View className="-my-1 flex-row flex-wrap gap-x-2">
           <Button
             size="small"
-            variant="secondary"
-            icon="time-outline"
-            label={t('stock.history.title')}
-            onPress={() => void leave(() => router.push(`/sell/stock/${id}`))}
+            variant="outline"
+            icon="ban-outline"
+            label={t('stock.adjust.soldOut')}
+            disabled={!online || form.busy || product.stock === 0}
+            onPress={form.markSoldOut}
           />
-        )}
-      </View>
+          {historyLink && (
+            <Button
+              size="small"
+              variant="secondary"
+              icon="time-outline"
+              label={t('stock.history.title')}
+              onPress={() => void leave(() => router.push(`/sell/stock/${id}`))}
+            />
+          )}
+        </View>
+      )}
       <AdjustFields form={form} />
     </Sheet>
   );

@@ -6,7 +6,7 @@ import type { ColorName } from '@/constants/tokens';
 import { useUndoBatch } from '@/hooks/stock/use-undo-batch';
 import { useOnline } from '@/hooks/use-online';
 import { t } from '@/lib/text';
-import { useLastQuickMove } from '@/stores/quick-move-sender';
+import { forgetLastQuickMove, useLastQuickMove } from '@/stores/quick-move-sender';
 import {
   dismissRefusal,
   type QuickMove,
@@ -22,8 +22,6 @@ function describe({ name, delta }: QuickMove): string {
     units: Math.abs(delta),
   });
 }
-
-const forgetSaved = (): void => useLastQuickMove.setState({ saved: null });
 
 interface StatusProps {
   icon: IconName;
@@ -73,7 +71,7 @@ function LastTap(): ReactElement {
   const { undo } = useUndoBatch();
 
   useEffect(() => {
-    const timer = setTimeout(forgetSaved, UNDO_OFFERED_MS);
+    const timer = setTimeout(forgetLastQuickMove, UNDO_OFFERED_MS);
     return () => clearTimeout(timer);
   }, [saved]);
 
@@ -96,7 +94,7 @@ function LastTap(): ReactElement {
       title={describe(saved)}
       detail={t('common.saved')}
       onUndo={() => {
-        forgetSaved();
+        forgetLastQuickMove();
         undo(saved.batchId);
       }}
     />

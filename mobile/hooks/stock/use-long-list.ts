@@ -12,6 +12,7 @@ import { queryKeyOf } from '@/lib/query/client';
 import { PageWindow } from '@/lib/query/page-window';
 
 import type { ItemOf } from '../use-api-query';
+import { useOnline } from '../use-online';
 import { useScreenFocused } from '../use-screen-focused';
 
 const PAGE_SIZE = 50;
@@ -41,7 +42,8 @@ export function useLongList<Key extends LongKey>(
   const list = useInfiniteQuery({
     queryKey,
     subscribed: useScreenFocused(),
-    placeholderData: keepPreviousData,
+    // Offline, the last filter's rows would stay for good under the new filter's name.
+    placeholderData: useOnline() ? keepPreviousData : undefined,
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam, signal }): Page<ItemOf<Key>> | Promise<Page<ItemOf<Key>>> => {
       const cursor = pageParam ?? undefined;
@@ -53,6 +55,10 @@ export function useLongList<Key extends LongKey>(
 
   const showRows = (first: number, last: number): void => {
     if (pages.show(first, last)) void list.refetch({ cancelRefetch: false });
+    // A live change cancels a next page that is on its way, and the list asks only once.
+    const loaded = list.data?.pages.reduce((rows, page) => rows + page.items.length, 0);
+    if (last + 1 === loaded && list.hasNextPage && list.isSuccess && !list.isFetching)
+      void list.fetchNextPage();
   };
   return { ...list, showRows };
 }
