@@ -132,7 +132,7 @@ describe('matching', () => {
   it('brings back a deleted product for a full row only', async () => {
     const { id } = await market.product(vendor, { name: 'Tea', sku: 'T' });
     await vendor.call('DELETE /vendor/products/:id', { params: { id } });
-    expect(await outcomes(',T,,2')).toEqual(['You deleted Tea. Restore it first']);
+    expect(await outcomes(',T,,2')).toEqual(['You deleted Tea. Bring it back first']);
     await apply(await preview(vendor, 'Name,SKU,Price\nTea,T,2'));
     expect(await catalogue()).toMatchObject([{ id, price: 200 }]);
   });

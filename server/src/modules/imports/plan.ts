@@ -85,7 +85,7 @@ function planChange(row: SheetRow, product: KnownProduct, categories: Categories
   if (product.archived) {
     // An old export or a list of quantities must not put a deleted product back on sale.
     if (row.id === product.id || !wanted.name || !wanted.price) {
-      return { status: 'skipped', reason: `You deleted ${product.name}. Restore it first` };
+      return { status: 'skipped', reason: `You deleted ${product.name}. Bring it back first` };
     }
     wanted.archived = false;
     notes.push('You had deleted this product. Importing it brings it back');

@@ -122,5 +122,6 @@ export async function sweepImports(db: Db): Promise<void> {
   );
   await sql`
     delete from import_rows
-    where import_id = any(array(select id from imports where ${expired}))`.execute(db);
+    where import_id = any(array(
+      select id from imports where ${expired} and applied_at is not null))`.execute(db);
 }

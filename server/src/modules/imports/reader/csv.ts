@@ -71,11 +71,20 @@ function readLines(text: string, delimiter: string): Line[] {
   return lines;
 }
 
+/** A sheet that was formatted to its last row is saved with a million empty ones. */
+function withoutEmptyEnd(text: string): string {
+  let end = text.length;
+  for (let at = end - 1; at >= 0 && ',;\t \r\n'.includes(text.charAt(at)); at--) {
+    if ('\r\n'.includes(text.charAt(at))) end = at;
+  }
+  return text.slice(0, end);
+}
+
 export function readCsv(bytes: Buffer, options: ImportOptions): Grid {
   const includeEncodings = [...UNICODE, options.codePage];
   const { encoding } = chardet.detect(bytes, { includeEncodings, maxBytes: bytes.length });
   if (!encoding || !iconv.encodingExists(encoding)) throw notASpreadsheet();
-  const text = iconv.decode(bytes, encoding);
+  const text = withoutEmptyEnd(iconv.decode(bytes, encoding));
   if (/^\s*(<[!?a-z]|\{|\[\s*[{["])/i.test(text)) throw notASpreadsheet();
   return {
     lines: readLines(text, chooseDelimiter(text, options)),

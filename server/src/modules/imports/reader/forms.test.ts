@@ -37,6 +37,7 @@ describe('a file as people save it reads like a clean one', () => {
     ['a title', `Products\nStock list; March, 2026\n\n${clean}`],
     ['a padded title', `Products,,,\n,,,\n${clean}`],
     ['empty rows', clean.replaceAll('\n', '\n\n,,,\n')],
+    ['empty rows to the end of the sheet', `List\n${clean}${',,,\r\n'.repeat(1_000_000)}`],
     ['an empty first column', stringify(table.map((row) => ['', ...row]))],
     ['a delimiter after each product', clean.replace(/(\d)\n/g, '$1,\n')],
     ['untidy headers', clean.replace('Name,SKU,Price,Qty', ' ITEM , sku,Price ($) ,quantity')],
