@@ -133,6 +133,7 @@ export function architectureRules(root) {
     {
       files: ['server/src/modules/**/*.ts'],
       ignores: TEST_FILES,
+      settings: { 'import/ignore': ['node_modules'] },
       rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
     },
   ];
