@@ -77,7 +77,7 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ['expo-notifications', { color: colors.brand }],
+    ['expo-notifications', { icon: './assets/splash.png', color: colors.brand }],
     '@rnmapbox/maps',
   ],
 };

@@ -32,7 +32,8 @@ function start(permission, user) {
   jest.clearAllMocks();
   hideToast();
   Notifications.getPermissionsAsync.mockResolvedValue({
-    status: permission,
+    status: permission === 'undetermined' && Platform.OS === 'android' ? 'denied' : permission,
+    canAskAgain: permission !== 'denied',
     granted: permission === 'granted',
   });
   useSession.setState({ user: userNamed('ana', user) });

@@ -1,4 +1,7 @@
+import { Alert, Platform } from 'react-native';
 import { create } from 'zustand';
+
+import { t } from '@/lib/text';
 
 export interface Toast {
   message: string;
@@ -16,10 +19,12 @@ export interface Question {
   destructive?: boolean;
 }
 
+type OpenQuestion = Question & { cancelLabel: string; answer: (confirmed: boolean) => void };
+
 interface OverlayState {
   toast: Toast | null;
   heldNews: Toast | null;
-  question: (Question & { answer: (confirmed: boolean) => void }) | null;
+  question: OpenQuestion | null;
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
@@ -43,14 +48,37 @@ export function hideToast(): void {
   useOverlayStore.setState(({ heldNews }) => ({ toast: heldNews, heldNews: null }));
 }
 
-/** Asks in the app's own dialog. Dismissing it, or asking something else, answers no. */
-export function confirm(question: Question): Promise<boolean> {
+/** Not a modal of our own: iOS freezes when one closes together with the sheet that it lies on. */
+function askInAlert(question: OpenQuestion): void {
+  const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
+  Alert.alert(
+    title,
+    message,
+    [
+      { text: cancelLabel, style: 'cancel', onPress: () => answer(false) },
+      {
+        text: confirmLabel,
+        style: destructive ? 'destructive' : 'default',
+        onPress: () => answer(true),
+      },
+    ],
+    { cancelable: true, onDismiss: () => answer(false) },
+  );
+}
+
+/** Asks a question. Dismissing it answers no. */
+export function confirm({
+  cancelLabel = t('common.cancel'),
+  ...asked
+}: Question): Promise<boolean> {
   useOverlayStore.getState().question?.answer(false);
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useOverlayStore.setState({ question: null });
       resolve(confirmed);
     };
-    useOverlayStore.setState({ question: { ...question, answer } });
+    const question = { ...asked, cancelLabel, answer };
+    if (Platform.OS === 'web') useOverlayStore.setState({ question });
+    else askInAlert(question);
   });
 }

@@ -15,6 +15,7 @@ import {
 import type { CheckoutFlow } from '@/hooks/cart/use-checkout';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useApiList } from '@/hooks/use-api-query';
+import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { useOnline } from '@/hooks/use-online';
 import type { CartLine } from '@/lib/cart/lines';
 import { t } from '@/lib/text';
@@ -49,6 +50,7 @@ interface CheckoutFormProps {
 
 export function CheckoutForm({ lines, flow }: CheckoutFormProps): ReactElement {
   const online = useOnline();
+  const keyboardOpen = useKeyboardOpen();
   const needsName = useSession((session) => session.user?.name === '');
   const form = useForm({ resolver: zodResolver(nameOnly), defaultValues: { name: '' } });
   const saveName = useApiAction('PATCH /me', { form });
@@ -70,7 +72,8 @@ export function CheckoutForm({ lines, flow }: CheckoutFormProps): ReactElement {
     <>
       {online ? <ErrorNotice error={saveName.error ?? flow.error} /> : <OfflineNotice />}
       {submitted && !address && <Notice tone="danger" message={t('cart.checkout.addressNeeded')} />}
-      <CheckoutTotals lines={lines} />
+      {/* On a small phone, these and the keyboard would leave no room for the field. */}
+      {!keyboardOpen && <CheckoutTotals lines={lines} />}
       <Button
         label={t('cart.checkout.place')}
         busy={flow.busy || saveName.isPending}

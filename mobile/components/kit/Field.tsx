@@ -96,6 +96,8 @@ export function Field({
       <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
+        // iOS brings a field out from under the keyboard only if it does not scroll by itself.
+        scrollEnabled={input.multiline ? false : undefined}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={`px-4 py-3 ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
         {...(password && {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { router, type Href } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '@/constants/tokens';
 import { t } from '@/lib/text';
@@ -19,6 +19,18 @@ export function goBack(fallback: Href): void {
 }
 
 export function BackButton({ back, color }: { back: Back; color?: ColorName }): ReactElement {
+  const focused = useIsFocused();
+
+  // A handler steps back within the screen, so Android's own back must do the same.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !focused || typeof back !== 'function') return;
+    const presses = BackHandler.addEventListener('hardwareBackPress', () => {
+      back();
+      return true;
+    });
+    return () => presses.remove();
+  }, [back, focused]);
+
   return (
     <IconButton
       icon="chevron-back"

@@ -1,15 +1,15 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, Modal, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { t } from '@/lib/text';
+import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { hideToast, useOverlayStore, type Toast } from '@/stores/overlays';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { useFooterReach } from './PinnedFooter';
+import { QuestionDialog } from './QuestionDialog';
 import { TAB_BAR_HEIGHT } from './tabs';
 import { Tappable } from './Tappable';
-import { Heading, Text } from './Text';
+import { Text } from './Text';
 
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 8000;
@@ -23,9 +23,10 @@ const TOAST_MARGIN = 8;
 
 const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
-function ToastBanner({ toast, atTop }: { toast: Toast; atTop: boolean }): ReactElement {
+function ToastBanner({ toast, inSheet }: { toast: Toast; inSheet: boolean }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const footerReach = useFooterReach((footer) => footer.reach);
+  const atTop = useKeyboardOpen() || inSheet;
   const place = atTop
     ? { top: top + TOAST_MARGIN }
     : { bottom: Math.max(footerReach, bottom + TAB_BAR_HEIGHT) + TOAST_MARGIN };
@@ -70,40 +71,6 @@ function ToastBanner({ toast, atTop }: { toast: Toast; atTop: boolean }): ReactE
   );
 }
 
-function QuestionDialog(): ReactElement | null {
-  const question = useOverlayStore((state) => state.question);
-  if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
-      <View className="flex-1 items-center justify-center bg-black/50 p-6">
-        <View className="w-full max-w-sm gap-2 rounded-2xl bg-surface p-5">
-          <Heading variant="subtitle">{title}</Heading>
-          {message ? <Text>{message}</Text> : null}
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'outline' : 'primary'}
-            className="mt-3"
-            onPress={() => answer(true)}
-          />
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
-            onPress={() => answer(false)}
-          />
-        </View>
-      </View>
-    </Modal>
-  );
-}
-
 const useMountedHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /**
@@ -123,7 +90,7 @@ export function Overlays({ inSheet = false }: { inSheet?: boolean }): ReactEleme
   if (!inFront) return null;
   return (
     <>
-      {toast && <ToastBanner toast={toast} atTop={inSheet} />}
+      {toast && <ToastBanner toast={toast} inSheet={inSheet} />}
       <QuestionDialog />
     </>
   );

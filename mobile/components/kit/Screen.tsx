@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, type ColorName } from '@/constants/tokens';
+import { AboveKeyboard } from './AboveKeyboard';
 import { PinnedFooter } from './PinnedFooter';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -24,16 +25,13 @@ export function Screen({
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = aboveTabBar ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={{ flex: 1, backgroundColor: colors[background] }}
-    >
+    <AboveKeyboard inset={paddingBottom} backgroundColor={colors[background]}>
       {header}
       <View className="flex-1" style={{ paddingBottom: footer ? 0 : paddingBottom }}>
         {children}
       </View>
       {footer ? <PinnedFooter paddingBottom={paddingBottom}>{footer}</PinnedFooter> : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

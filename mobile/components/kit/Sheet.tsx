@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
+import { Animated, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/lib/text';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
 import { ScrollArea } from './Screen';
@@ -17,7 +18,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Rises while the scrim fades in. The modal's own slide would drag the scrim along with it. */
+/** The modal's own slide would drag the scrim along with it. */
 function Rise({ children }: { children: ReactNode }): ReactElement {
   const [translateY] = useState(() => new Animated.Value(120));
   useEffect(() => {
@@ -46,11 +47,12 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to open a modal while another fades out, and one sheet can lead to the next.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard inset={bottom}>
         <View className="flex-1 bg-black/50">
           <Pressable
             aria-hidden
@@ -80,7 +82,7 @@ export function Sheet({
             </View>
           </Rise>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <Overlays inSheet />
     </Modal>
   );

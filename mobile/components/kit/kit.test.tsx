@@ -1,9 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import {
+  Alert,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 
 import { confirm, hideToast, showToast } from '@/stores/overlays';
 
-import { Button, CodeEntry, Overlays, Select, Sheet, Stepper } from '.';
+import { Button, CodeEntry, Overlays, Screen, Select, Sheet, Stepper } from '.';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -44,20 +51,43 @@ test('a long list of choices can be searched', () => {
   expect(onChange).toHaveBeenCalledWith('v39');
 });
 
-test('a question and a toast each show once, also while a sheet is open', async () => {
+test('a toast shows once, also while a sheet is open', async () => {
   render(
     <>
       <Overlays />
       <Sheet visible title="Edit" onClose={jest.fn()} />
     </>,
   );
-  let answer;
-  await act(async () => {
-    showToast({ message: 'Saved' });
-    answer = confirm({ title: 'Sure?', confirmLabel: 'Yes' });
-  });
+  act(() => showToast({ message: 'Saved' }));
   expect(screen.getAllByText('Saved')).toHaveLength(1);
-  press('Yes');
-  await expect(answer).resolves.toBe(true);
   await act(async () => hideToast());
+});
+
+test.each([
+  ['Yes', true],
+  ['Cancel', false],
+])("answering %s in the system's alert gives %s", async (label, expected) => {
+  const alert = jest.spyOn(Alert, 'alert');
+  const answer = confirm({ title: 'Sure?', confirmLabel: 'Yes' });
+  alert.mock.lastCall[2].find(({ text }) => text === label).onPress();
+  await expect(answer).resolves.toBe(expected);
+});
+
+test('a screen gives way to the keyboard, and takes all of its room back', async () => {
+  render(<Screen />);
+  const frame = () => screen.UNSAFE_getByType(KeyboardAvoidingView).children[0];
+  const keyboard = (change, screenY) =>
+    act(async () => {
+      for (const moment of Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did']) {
+        DeviceEventEmitter.emit(`keyboard${moment}${change}`, { endCoordinates: { screenY } });
+      }
+    });
+  const nativeEvent = { layout: { y: 0, height: 800 } };
+  await act(() => frame().props.onLayout({ nativeEvent, persist: () => {} }));
+
+  await keyboard('Show', 500);
+  expect(StyleSheet.flatten(frame().props.style).paddingBottom).toBe(300);
+  // Android reports the height between its system bars here.
+  await keyboard('Hide', 728);
+  expect(StyleSheet.flatten(frame().props.style).paddingBottom).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { Alert, DeviceEventEmitter } from 'react-native';
 
 import { queryClient } from '@/lib/query/client';
 import { useOverlayStore } from '@/stores/overlays';
@@ -51,9 +51,11 @@ test('a save that fails keeps what was typed, and goes again under the same key'
 
 test('closing asks first once something is typed', async () => {
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'From the van');
+  const alert = jest.spyOn(Alert, 'alert');
   press('button', 'Close');
-  await screen.findByText('Discard your changes?');
-  await act(async () => press('button', 'Keep editing'));
+  const [title, , [keepEditing]] = alert.mock.lastCall;
+  expect(title).toBe('Discard your changes?');
+  await act(async () => keepEditing.onPress());
   expect(onClose).not.toHaveBeenCalled();
 });
 

@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Picture, SettingRow, Sheet } from '@/components/kit';
+import { Button, type IconName, Picture } from '@/components/kit';
 import { toastError } from '@/hooks/use-api-action';
-import { checkPhotoSize, type PickedPhoto, pickPhotos } from '@/lib/photos';
+import { useOnShown } from '@/hooks/use-on-shown';
+import { checkPhotoSize, type PickedPhoto, pickPhotos, recoverPickedPhotos } from '@/lib/photos';
 import { t } from '@/lib/text';
 import { showToast } from '@/stores/overlays';
+
+const PURPOSE = 'logo';
 
 interface LogoPickerProps {
   uri: string | undefined;
@@ -13,19 +16,36 @@ interface LogoPickerProps {
   onChange: (photo: PickedPhoto | null) => void;
 }
 
+/** Its choices are not in a sheet, which iOS cannot close while the picker above it is closing. */
 export function LogoPicker({ uri, busy, onChange }: LogoPickerProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
 
-  // The sheet stays open meanwhile: iOS cannot show the picker while a modal is closing.
-  async function pick(from: 'camera' | 'library'): Promise<void> {
-    const { photos, cameraDenied } = await pickPhotos(from);
-    const [photo] = photos;
-    setChoosing(false);
-    if (cameraDenied) showToast({ message: t('network.cameraDenied') });
+  function take([photo]: PickedPhoto[]): void {
     if (!photo) return;
     checkPhotoSize(photo);
     onChange(photo);
   }
+
+  async function pick(from: 'camera' | 'library'): Promise<void> {
+    const { photos, cameraDenied } = await pickPhotos(PURPOSE, from);
+    if (cameraDenied) showToast({ message: t('network.cameraDenied') });
+    take(photos);
+  }
+
+  useOnShown(() => void recoverPickedPhotos(PURPOSE).then(take).catch(toastError));
+
+  const choice = (icon: IconName, label: string, act: () => void): ReactElement => (
+    <Button
+      size="small"
+      variant="secondary"
+      icon={icon}
+      label={label}
+      onPress={() => {
+        setChoosing(false);
+        act();
+      }}
+    />
+  );
 
   return (
     <View className="items-center">
@@ -40,33 +60,25 @@ export function LogoPicker({ uri, busy, onChange }: LogoPickerProps): ReactEleme
         variant="link"
         size="small"
         busy={busy}
-        onPress={() => setChoosing(true)}
+        onPress={() => setChoosing(!choosing)}
       />
-      <Sheet title={t('account.store.logo')} visible={choosing} onClose={() => setChoosing(false)}>
-        <View>
-          <SettingRow
-            icon="camera-outline"
-            label={t('account.store.takePhoto')}
-            onPress={() => void pick('camera').catch(toastError)}
-          />
-          <SettingRow
-            icon="images-outline"
-            label={t('account.store.fromLibrary')}
-            onPress={() => void pick('library').catch(toastError)}
-          />
-          {uri ? (
-            <SettingRow
-              icon="trash-outline"
-              label={t('account.store.removeLogo')}
-              destructive
-              onPress={() => {
-                setChoosing(false);
-                onChange(null);
-              }}
-            />
-          ) : null}
+      {choosing && (
+        <View className="flex-row flex-wrap justify-center gap-x-2">
+          {choice(
+            'camera-outline',
+            t('account.store.takePhoto'),
+            () => void pick('camera').catch(toastError),
+          )}
+          {choice(
+            'images-outline',
+            t('account.store.fromLibrary'),
+            () => void pick('library').catch(toastError),
+          )}
+          {uri
+            ? choice('trash-outline', t('account.store.removeLogo'), () => onChange(null))
+            : null}
         </View>
-      </Sheet>
+      )}
     </View>
   );
 }

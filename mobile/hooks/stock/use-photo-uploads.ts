@@ -28,9 +28,14 @@ export interface PhotoUploads {
 }
 
 /** Photos go up as soon as they are picked, one at a time, so they keep their order. */
-export function usePhotoUploads(attached: number, onUploaded: (url: string) => void): PhotoUploads {
+export function usePhotoUploads(
+  productId: string | undefined,
+  attached: number,
+  onUploaded: (url: string) => void,
+): PhotoUploads {
   const [uploads, setUploads] = useState<Upload[]>([]);
   const [problem, setProblem] = useState<string>();
+  const purpose = `product ${productId ?? 'new'}`;
   const room = limits.photos - attached - uploads.length;
 
   const drop = ({ id }: Upload): void => setUploads((all) => all.filter((one) => one.id !== id));
@@ -58,7 +63,7 @@ export function usePhotoUploads(attached: number, onUploaded: (url: string) => v
     for (const one of added) await upload(one);
   };
 
-  useOnShown(() => void recoverPickedPhotos().then(add));
+  useOnShown(() => void recoverPickedPhotos(purpose).then(add));
 
   return {
     uploads,
@@ -66,7 +71,7 @@ export function usePhotoUploads(attached: number, onUploaded: (url: string) => v
     problem,
     drop,
     pick: (from) => {
-      pickPhotos(from, room).then(
+      pickPhotos(purpose, from, room).then(
         ({ photos, cameraDenied }) => {
           if (cameraDenied) showToast({ message: t('network.cameraDenied') });
           return add(photos);

@@ -2,6 +2,7 @@ import { limits } from '@marketplace/contract/limits';
 import * as ImagePicker from 'expo-image-picker';
 
 import { ApiError, request } from '../api';
+import { readJson, writeJson } from '../storage';
 import { t } from '../text';
 import { formPartOf, sizeOf } from './photo-file';
 
@@ -14,6 +15,8 @@ export interface PickResult {
   cameraDenied: boolean;
 }
 
+const PURPOSE_KEY = 'picker.purpose';
+
 const options: ImagePicker.ImagePickerOptions = {
   mediaTypes: ['images'],
   quality: 0.7,
@@ -22,9 +25,16 @@ const options: ImagePicker.ImagePickerOptions = {
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-export async function pickPhotos(from: 'camera' | 'library', most = 1): Promise<PickResult> {
+/** `purpose` names what the photos are for, so that recovered ones go nowhere else. */
+export async function pickPhotos(
+  purpose: string,
+  from: 'camera' | 'library',
+  most = 1,
+): Promise<PickResult> {
   // The picker takes a limit of 0 to mean no limit.
   if (most < 1) return { photos: [], cameraDenied: false };
+  // Not awaited: a browser opens the picker only straight after the tap.
+  writeJson(PURPOSE_KEY, purpose).catch(() => undefined);
   const cameraDenied =
     from === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted;
   const { assets } =
@@ -39,7 +49,8 @@ export async function pickPhotos(from: 'camera' | 'library', most = 1): Promise<
 }
 
 /** What was picked while Android destroyed the screen behind the picker. */
-export async function recoverPickedPhotos(): Promise<PickedPhoto[]> {
+export async function recoverPickedPhotos(purpose: string): Promise<PickedPhoto[]> {
+  if ((await readJson(PURPOSE_KEY)) !== purpose) return [];
   const pending = await ImagePicker.getPendingResultAsync();
   return pending && 'assets' in pending ? (pending.assets ?? []) : [];
 }

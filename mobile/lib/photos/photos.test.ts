@@ -25,18 +25,18 @@ test.each([
   [false, 'a'],
 ])('camera allowed: %s', async (granted, uri) => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
-  expect(await pickPhotos('camera')).toEqual({ photos: [{ uri }], cameraDenied: !granted });
+  expect(await pickPhotos('logo', 'camera')).toEqual({ photos: [{ uri }], cameraDenied: !granted });
 });
 
 test('the library gives no HEIC and no more than was asked for', async () => {
-  expect((await pickPhotos('library', 2)).photos).toHaveLength(2);
+  expect((await pickPhotos('logo', 'library', 2)).photos).toHaveLength(2);
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ selectionLimit: 2, preferredAssetRepresentationMode: 'compatible' }),
   );
 });
 
 test('with no room left, the picker stays shut', async () => {
-  expect((await pickPhotos('library', 0)).photos).toEqual([]);
+  expect((await pickPhotos('logo', 'library', 0)).photos).toEqual([]);
   expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
 });
 
@@ -45,10 +45,15 @@ test.each([
   [{ canceled: true, assets: null }, []],
   [{ code: 'E_FAILED' }, []],
   [null, []],
-])('a pending result of %j is recovered as %j', async (pending, photos) => {
-  ImagePicker.getPendingResultAsync.mockResolvedValue(pending);
-  expect(await recoverPickedPhotos()).toEqual(photos);
-});
+])(
+  'a pending result of %j is recovered as %j, for its own purpose alone',
+  async (pending, photos) => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(pending);
+    await pickPhotos('logo', 'library');
+    expect(await recoverPickedPhotos('product milk')).toEqual([]);
+    expect(await recoverPickedPhotos('logo')).toEqual(photos);
+  },
+);
 
 test('the 5 MB limit applies to the file that is sent, not to its original', async () => {
   const server = fakeServer({ 'POST /photos': () => ({ url: '/photos/1' }) });

@@ -37,8 +37,9 @@ export async function askToNotify(): Promise<void> {
       importance: notifications.AndroidImportance.HIGH,
     });
   }
-  const { status } = await notifications.getPermissionsAsync();
-  if (status === 'undetermined') await notifications.requestPermissionsAsync();
+  // Android 13 and later say "denied" before they have asked, so the status cannot be used.
+  const { granted, canAskAgain } = await notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await notifications.requestPermissionsAsync();
 }
 
 /** False when the system will not show it. */

@@ -50,7 +50,7 @@ export function ProductEditor({ product, barcode = '' }: ProductEditorProps): Re
 
   const photos = useWatch({ control, name: 'photos' });
   const setPhotos = (urls: string[]): void => form.setValue('photos', urls);
-  const uploads = usePhotoUploads(photos.length, (url) =>
+  const uploads = usePhotoUploads(product?.id, photos.length, (url) =>
     setPhotos([...form.getValues('photos'), url]),
   );
   const uploading = uploads.uploads.length > 0;
