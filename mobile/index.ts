@@ -1,3 +1,3 @@
 // A launch in the background has no screens, and must still find the location task defined.
 import './lib/location/background';
-import 'expo-router/entry';
+import './components/shell/start';

@@ -6,5 +6,13 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // NativeWind throws on the web when the scheme is set while it follows the media query.
   darkMode: 'class',
+  // On phones these classes need Reanimated, which metro.config.js leaves out.
+  corePlugins: {
+    animation: false,
+    transitionProperty: false,
+    transitionDuration: false,
+    transitionDelay: false,
+    transitionTimingFunction: false,
+  },
   theme: { extend: { colors } },
 };

@@ -1,14 +1,9 @@
-// npm run build [-- server | web] [--quick]
-import { parseArgs } from 'node:util';
+// npm run build [-- server | web]
 import { buildServer } from './lib/build-server.js';
 import { buildWeb } from './lib/build-web.js';
 import { installIfNeeded } from './lib/install.js';
 
-const { values, positionals } = parseArgs({
-  options: { quick: { type: 'boolean' } },
-  allowPositionals: true,
-});
-const [only] = positionals;
+const [only] = process.argv.slice(2);
 if (only !== undefined && only !== 'server' && only !== 'web') {
   console.error(`There is no "${only}" to build. Name server or web, or neither for both.`);
   process.exit(1);
@@ -16,4 +11,4 @@ if (only !== undefined && only !== 'server' && only !== 'web') {
 
 installIfNeeded();
 if (only !== 'web') await buildServer();
-if (only !== 'server') await buildWeb(values);
+if (only !== 'server') await buildWeb();

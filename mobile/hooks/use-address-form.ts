@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type AddressInput, addressInput, type Place } from '@marketplace/contract';
+import type { AddressInput, Place } from '@marketplace/contract';
+import { addressInput } from '@marketplace/contract/schemas/addresses';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';

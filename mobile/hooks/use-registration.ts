@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { vendorRegistration } from '@marketplace/contract';
+import { vendorRegistration } from '@marketplace/contract/schemas/accounts';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import type * as z from 'zod';

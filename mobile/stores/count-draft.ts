@@ -17,7 +17,7 @@ export interface AppliedCount {
   staleIds: string[];
 }
 
-interface CountDraft {
+export interface CountDraft {
   /** By product id. A line leaves once it has been applied. */
   counts: Record<string, CountedFigure>;
   /** Rises with every change, so that a review is never of older figures. */

@@ -1,13 +1,15 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from './export-app.js';
 import { makeIfChanged } from './fingerprint.js';
 import { announce, root } from './shell.js';
 
 const output = 'dist/web';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
+// The two levels above this one take over ten times as long.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 /**
  * Writes a .br and a .gz beside each file that shrinks, for the server to send as they are.
@@ -20,17 +22,14 @@ async function precompress(folder) {
   await Promise.all(
     files.map(async (file) => {
       const content = await readFile(file);
-      await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(content, BROTLI));
       await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
     }),
   );
 }
 
-/**
- * @param {{ quick?: boolean }} [options] A quick build is neither tree-shaken nor compressed.
- * @returns {Promise<void>}
- */
-export function buildWeb({ quick = false } = {}) {
+/** @returns {Promise<void>} */
+export function buildWeb() {
   const inputs = [
     'mobile',
     'contract/src',
@@ -39,9 +38,9 @@ export function buildWeb({ quick = false } = {}) {
     'scripts/lib/export-app.js',
   ];
   const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  return makeIfChanged({ output, inputs, settings: { quick, inlined } }, async () => {
-    announce(quick ? 'Building the web app (quick)' : 'Building the web app (a few minutes)');
-    exportApp({ flags: '--platform web', output, treeShake: !quick });
-    if (!quick) await precompress(join(root, output));
+  return makeIfChanged({ output, inputs, settings: inlined }, async () => {
+    announce('Building the web app (a minute or two the first time)');
+    exportApp({ flags: '--platform web', output });
+    await precompress(join(root, output));
   });
 }

@@ -24,6 +24,16 @@ const LIBRARY_OWNERS = {
   'components/stock/scanner': ['expo-camera'],
 };
 
+const WHOLE_CONTRACT = {
+  paths: [
+    {
+      name: '@marketplace/contract',
+      allowTypeImports: true,
+      message: 'Import values from their own file: the index bundles every route and schema.',
+    },
+  ],
+};
+
 /** Tests stand outside the layers: they set up and look into whatever they need. */
 export const TEST_FILES = ['**/*.test.{js,ts,tsx}', '**/{test,testing,test-support}/**', 'e2e/**'];
 
@@ -125,6 +135,11 @@ export function architectureRules(root) {
     ...Object.keys(LIBRARY_OWNERS).map((owner) =>
       restrict(`mobile/${owner}`, [...appZones, ...libraryZones(owner)]),
     ),
+    {
+      files: ['mobile/**/*.{ts,tsx}'],
+      ignores: TEST_FILES,
+      rules: { 'no-restricted-imports': ['error', WHOLE_CONTRACT] },
+    },
     {
       files: ['contract/src/**/*.ts'],
       ignores: TEST_FILES,

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fields, type User } from '@marketplace/contract';
+import type { User } from '@marketplace/contract';
+import * as fields from '@marketplace/contract/fields';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';

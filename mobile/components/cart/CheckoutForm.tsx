@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { limits, type PayMethod, userChanges } from '@marketplace/contract';
+import type { PayMethod } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
+import { userChanges } from '@marketplace/contract/schemas/accounts';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fields } from '@marketplace/contract';
+import * as fields from '@marketplace/contract/fields';
 import { limits } from '@marketplace/contract/limits';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';

@@ -1,5 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { partnerChanges, type PartnerProfile, vehicles } from '@marketplace/contract';
+import {
+  partnerChanges,
+  type PartnerProfile,
+  vehicles,
+} from '@marketplace/contract/schemas/accounts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 

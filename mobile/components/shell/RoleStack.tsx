@@ -28,7 +28,7 @@ export function RoleStack(): ReactNode {
 
   useEffect(() => {
     if (!area) return;
-    const timer = setTimeout(() => preloadScreens(area), PRELOAD_DELAY_MS);
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [area]);
 

@@ -1,2 +1,2 @@
 /** On a phone every screen is already in the bundle. */
-export function preloadScreens(_area: string): void {}
+export function preloadScreens(): void {}

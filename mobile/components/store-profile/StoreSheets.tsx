@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { limits, type OwnStore, passwordChange, vendorRegistration } from '@marketplace/contract';
+import type { OwnStore } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
+import { passwordChange, vendorRegistration } from '@marketplace/contract/schemas/accounts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { tick } from '@/lib/haptics';
 import { indexSheet, type SheetProduct, toSheetProduct } from '@/lib/stock/count-sheet';
-import { countOneMore, useCountDraft } from '@/stores/count-draft';
+import { type CountDraft, countOneMore, useCountDraft } from '@/stores/count-draft';
 import { addToSheet } from '@/stores/count-sheet';
 
 import { type SearchText, useSearchText } from '../catalog/use-search-text';
@@ -22,6 +22,8 @@ export interface CountFinder {
   lookup: CodeLookup;
 }
 
+const countsNow = (): CountDraft['counts'] => useCountDraft.getState().counts;
+
 /** Searching, filtering and scanning a count's sheet, all on the phone. */
 export function useCountFinder(products: SheetProduct[]): CountFinder {
   const search = useSearchText();
@@ -30,7 +32,7 @@ export function useCountFinder(products: SheetProduct[]): CountFinder {
   // The figures as they were when the view was chosen: a row must not vanish at its first digit.
   const [{ view, counts }, setChosen] = useState({
     view: 'all' as CountView,
-    counts: useCountDraft.getState().counts,
+    counts: countsNow(),
   });
 
   const count = (product: SheetProduct): void => {
@@ -57,7 +59,7 @@ export function useCountFinder(products: SheetProduct[]): CountFinder {
   return {
     search,
     view,
-    setView: (next) => setChosen({ view: next, counts: useCountDraft.getState().counts }),
+    setView: (next) => setChosen({ view: next, counts: countsNow() }),
     shown,
     lastScanned,
     lookup: {

@@ -1,0 +1,31 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { ctx } from 'expo-router/_ctx';
+import type { ComponentType, ReactElement } from 'react';
+
+import { laterScreen } from './preload-screens.web';
+
+interface RouteModule {
+  default?: ComponentType;
+  ErrorBoundary?: ComponentType;
+}
+
+/**
+ * The web app comes in two downloads. metro.config.js empties the screens that the first leaves
+ * out, and here they get a stand-in. Layouts' anchors are dropped, since a browser has its own
+ * history to go back through.
+ */
+function routeAt(file: string): RouteModule {
+  const route = ctx<RouteModule>(file);
+  return { default: route.default ?? laterScreen(file), ErrorBoundary: route.ErrorBoundary };
+}
+
+const routes = Object.assign(routeAt, { keys: ctx.keys }) as typeof ctx;
+
+function App(): ReactElement {
+  return <ExpoRoot context={routes} />;
+}
+
+registerRootComponent(App);
