@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { request } from '@/lib/api';
 import { queryClient, queryKeyOf } from '@/lib/query/client';
-import { usePhoneSignIn } from '@/stores/phone-sign-in';
+import { useCodeRequestStore } from '@/stores/code-request';
 import { signIn } from '@/stores/session';
 
 import { type ApiAction, useApiAction } from './use-api-action';
@@ -11,11 +11,11 @@ import { type ApiAction, useApiAction } from './use-api-action';
 export async function completeSignIn(reply: SignedIn): Promise<void> {
   const config = queryClient.getQueryData<MarketConfig>(queryKeyOf('GET /config'));
   await signIn(reply, config ?? (await request('GET /config')));
-  usePhoneSignIn.setState({ asked: null });
+  useCodeRequestStore.setState({ asked: null });
 }
 
 function rememberWait(phone: string, seconds: number): void {
-  usePhoneSignIn.setState({ asked: { phone, resendAt: Date.now() + seconds * 1000 } });
+  useCodeRequestStore.setState({ asked: { phone, resendAt: Date.now() + seconds * 1000 } });
 }
 
 /** Asks for a code, and notes how long the server wants us to wait, also when it refuses. */

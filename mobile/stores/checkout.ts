@@ -1,21 +1,16 @@
 import type { Order } from '@marketplace/contract';
-import { limits } from '@marketplace/contract/limits';
 
-import { ApiError, type ApiErrorCode, offlineError, request } from '@/lib/api';
+import { ApiError, offlineError, request } from '@/lib/api';
 import { mended, orderLines, withoutOrdered } from '@/lib/cart/lines';
 import { isOnline } from '@/lib/network';
 import { refresh } from '@/lib/query/refresh';
 import { randomId } from '@/lib/random-id';
+import { isFinalRefusal, keyHasLapsed } from '@/lib/retries';
 import { t } from '@/lib/text';
 
 import { type CheckoutAttempt, useCartStore } from './cart';
 
 export type CheckoutChoices = Pick<CheckoutAttempt, 'addressId' | 'payMethod'>;
-
-const KEY_LIFE_MS = limits.retryKeyDays * 24 * 60 * 60 * 1000;
-
-/** These come before the server looks at the key, so they say nothing of an earlier try. */
-const TURNED_AWAY: ApiErrorCode[] = ['not_signed_in', 'too_many_requests'];
 
 /** False once another reply has settled the attempt, or its owner has signed out. */
 const isOpen = ({ retryKey }: CheckoutAttempt): boolean =>
@@ -32,8 +27,7 @@ async function sendAttempt(attempt: CheckoutAttempt, repeated: boolean): Promise
     }
     return orders;
   } catch (error) {
-    const settled =
-      error instanceof ApiError && error.refused && !(repeated && TURNED_AWAY.includes(error.code));
+    const settled = error instanceof ApiError && (repeated ? isFinalRefusal(error) : error.refused);
     if (settled && isOpen(attempt)) {
       const lines = mended(useCartStore.getState().lines, error.details.problems ?? []);
       useCartStore.setState({ lines, attempt: null });
@@ -58,8 +52,7 @@ export async function placeOrder(choices: CheckoutChoices): Promise<Order[]> {
     useCartStore.setState({ attempt });
     return sendAttempt(attempt, false);
   }
-  // The server has forgotten a key this old, and would take it for a new order.
-  if (Date.now() - earlier.startedAt >= KEY_LIFE_MS) {
+  if (keyHasLapsed(earlier.startedAt)) {
     useCartStore.setState({ attempt: null });
     throw new ApiError('conflict', t('cart.checkout.tooOld'));
   }

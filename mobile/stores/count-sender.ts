@@ -4,7 +4,7 @@ import { limits } from '@marketplace/contract/limits';
 import { request } from '@/lib/api';
 import { refresh } from '@/lib/query/refresh';
 import { randomId } from '@/lib/random-id';
-import { isFinalRefusal } from '@/lib/stock/outcome';
+import { isFinalRefusal } from '@/lib/retries';
 
 import { type AppliedCount, endCount, startCount, useCountDraft } from './count-draft';
 import { useCountSheet } from './count-sheet';

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { readDelivery } from '@/lib/stock/delivery';
 import { readJson } from '@/lib/storage';
 import { ownProduct } from '@/testing/own-products';
@@ -10,6 +12,7 @@ import {
   setDeliveryReference,
   useDeliveryDraft,
 } from './delivery-draft';
+import { useOverlayStore } from './overlays';
 import { clearUserStores } from './user-store';
 
 jest.mock('@/lib/random-id', () => ({ randomId: () => require('node:crypto').randomUUID() }));
@@ -59,4 +62,19 @@ test('a full delivery takes more of its products, but no other', () => {
   });
   expect(addToDelivery(ownProduct('p7'))).toBe(true);
   expect(addToDelivery(ownProduct('tea'))).toBe(false);
+});
+
+test('a delivery whose key the server has forgotten is reopened, and not sent again', () => {
+  freezeDelivery();
+  useDeliveryDraft.setState({ frozenAt: Date.now() - 7 * 24 * 60 * 60 * 1000 });
+  expect(freezeDelivery()).toBeNull();
+  expect(useDeliveryDraft.getState()).toMatchObject({ retryKey: null, lines: [{}, {}] });
+});
+
+test('a draft that the phone cannot keep stays on screen, with a warning', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  setDeliveryReference('Note 8');
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(useOverlayStore.getState().toast.message).toMatch('could not keep');
+  expect(useDeliveryDraft.getState().reference).toBe('Note 8');
 });

@@ -2,6 +2,7 @@ import type { VendorProduct } from '@marketplace/contract';
 import { limits } from '@marketplace/contract/limits';
 
 import { randomId } from '@/lib/random-id';
+import { keyHasLapsed } from '@/lib/retries';
 import { codeOf } from '@/lib/stock/codes';
 import type { DeliveryLine } from '@/lib/stock/delivery';
 import { stepped } from '@/lib/stock/typed-values';
@@ -14,9 +15,11 @@ interface DeliveryDraft {
   reference: string;
   /** Set from a save until its answer. Meanwhile the draft must stay as it was sent. */
   retryKey: string | null;
+  /** When that key was made. */
+  frozenAt: number;
 }
 
-const EMPTY: DeliveryDraft = { lines: [], reference: '', retryKey: null };
+const EMPTY: DeliveryDraft = { lines: [], reference: '', retryKey: null, frozenAt: 0 };
 
 export const useDeliveryDraft = createUserStore({ name: 'delivery', version: 1 }, () => EMPTY);
 
@@ -56,11 +59,15 @@ export function setDeliveryReference(reference: string): void {
   edit(() => ({ reference }));
 }
 
-/** Freezes the draft, and gives the key that every attempt to save it must carry. */
-export function freezeDelivery(): string {
-  const retryKey = useDeliveryDraft.getState().retryKey ?? randomId();
-  useDeliveryDraft.setState({ retryKey });
-  return retryKey;
+/**
+ * Freezes the draft, and gives the key that every attempt to save it must carry. Null when the
+ * first attempt is too old to repeat safely; the draft is then open again.
+ */
+export function freezeDelivery(): string | null {
+  const { retryKey, frozenAt } = useDeliveryDraft.getState();
+  if (retryKey === null) useDeliveryDraft.setState({ retryKey: randomId(), frozenAt: Date.now() });
+  else if (keyHasLapsed(frozenAt)) reopenDelivery();
+  return useDeliveryDraft.getState().retryKey;
 }
 
 export function reopenDelivery(): void {

@@ -7,7 +7,8 @@ import { refresh } from '@/lib/query/refresh';
 import { showSavedMoves } from '@/lib/query/stock-figures';
 import { randomId } from '@/lib/random-id';
 import { figuresOf } from '@/lib/stock/figures';
-import { isFinalRefusal } from '@/lib/stock/outcome';
+import { t } from '@/lib/text';
+import { isFinalRefusal, keyHasLapsed } from '@/lib/retries';
 
 import {
   addQuickMove,
@@ -48,8 +49,13 @@ function sendAfter(delayMs: number): void {
 
 /** False when the outcome is unknown. The move then stays, to go again under the same key. */
 async function deliver(move: QuickMove): Promise<boolean> {
-  const { retryKey, productId, delta } = move;
-  changeQuickMove(retryKey, { tried: true });
+  const { retryKey, productId, delta, sentAt = Date.now() } = move;
+  if (keyHasLapsed(sentAt)) {
+    settleQuickMove(move);
+    noteRefusal(move, t('stock.tooOldToResend'));
+    return true;
+  }
+  changeQuickMove(retryKey, { sentAt });
   try {
     const { batchId, moves } = await request('POST /stock-moves', {
       retryKey,
@@ -93,7 +99,7 @@ export function tapStock(product: VendorProduct, step: 1 | -1): void {
   } else {
     openRun = randomId();
     const { id: productId, name } = product;
-    addQuickMove({ retryKey: openRun, productId, name, delta: step, tried: false }, product);
+    addQuickMove({ retryKey: openRun, productId, name, delta: step }, product);
   }
   forgetLastQuickMove();
   sendAfter(RUN_GAP_MS);

@@ -100,3 +100,16 @@ test('offline taps are kept on the phone, and a refusal does not hold up the res
     refused: [{ delta: -1, reason: 'None on hand' }],
   });
 });
+
+test('a tap whose key the server has forgotten is reported, and not sent again', async () => {
+  server.handlers[ROUTE] = unreachable;
+  tapStock(milk, -1);
+  await wait(1000);
+  jest.setSystemTime(Date.now() + 7 * 24 * 60 * 60 * 1000);
+  await wait(5000);
+  expect(server.calls).toHaveLength(1);
+  expect(useQuickMoves.getState()).toMatchObject({
+    waiting: [],
+    refused: [{ delta: -1, reason: expect.stringContaining('Look in the history') }],
+  });
+});

@@ -10,8 +10,8 @@ export interface QuickMove {
   productId: string;
   name: string;
   delta: number;
-  /** It has left the phone at least once, so the server may have it. */
-  tried: boolean;
+  /** When it first left the phone. From then on the server may have it. */
+  sentAt?: number;
 }
 
 export interface QuickMoves {

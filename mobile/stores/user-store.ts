@@ -2,6 +2,9 @@ import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zu
 import { persist, type PersistStorage, type StorageValue } from 'zustand/middleware';
 
 import { keysStartingWith, readJson, removeEntry, writeJson } from '@/lib/storage';
+import { t } from '@/lib/text';
+
+import { showToast } from './overlays';
 
 const PREFIX = 'user.';
 
@@ -13,7 +16,9 @@ const storage: PersistStorage<unknown> = {
   getItem: (key) => saved.get(key) ?? null,
   setItem: (key, value) => {
     saved.set(key, value);
-    return writeJson(key, value).catch((error) => console.warn(`Could not save ${key}`, error));
+    return writeJson(key, value).catch(() =>
+      showToast({ message: t('network.deviceFull'), tone: 'danger' }),
+    );
   },
   removeItem: (key) => {
     saved.delete(key);

@@ -4,7 +4,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { Field, Icon, OptionSheet, Tappable, Text } from '@/components/kit';
 import { countries, countryName, dialCode, withDialCode, withoutDialCode } from '@/lib/countries';
 import { t } from '@/lib/text';
-import { usePhoneSignIn } from '@/stores/phone-sign-in';
+import { useCodeRequestStore } from '@/stores/code-request';
 
 const options = Object.entries(countries).map(([value, { name, dial }]) => ({
   value,
@@ -30,7 +30,7 @@ export function PhoneEntry<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const country = usePhoneSignIn((state) => state.country);
+  const country = useCodeRequestStore((state) => state.country);
   const [choosing, setChoosing] = useState(false);
   const typed = withoutDialCode(value, country);
   const dial = dialCode(country);
@@ -72,7 +72,7 @@ export function PhoneEntry<Values extends FieldValues, Output>({
         visible={choosing}
         onClose={() => setChoosing(false)}
         onChange={(chosen) => {
-          usePhoneSignIn.setState({ country: chosen });
+          useCodeRequestStore.setState({ country: chosen });
           onChange(withDialCode(typed, chosen));
         }}
       />

@@ -8,7 +8,7 @@ import { Button, ErrorNotice } from '@/components/kit';
 import { useSecondsLeft } from '@/hooks/use-now';
 import { useCodeRequest } from '@/hooks/use-sign-in';
 import { t } from '@/lib/text';
-import { usePhoneSignIn } from '@/stores/phone-sign-in';
+import { useCodeRequestStore } from '@/stores/code-request';
 
 import { PhoneEntry } from './PhoneEntry';
 
@@ -17,7 +17,9 @@ const enterCode = (): void => router.push('/code');
 export function PhoneForm(): ReactElement {
   const form = useForm({ resolver: zodResolver(codeRequest), defaultValues: { phone: '' } });
   const phone = useWatch({ control: form.control, name: 'phone' }).trim();
-  const resendAt = usePhoneSignIn(({ asked }) => (asked?.phone === phone ? asked.resendAt : null));
+  const resendAt = useCodeRequestStore(({ asked }) =>
+    asked?.phone === phone ? asked.resendAt : null,
+  );
   const seconds = useSecondsLeft(resendAt);
   const ask = useCodeRequest(enterCode, form);
   const submit = (): void => {

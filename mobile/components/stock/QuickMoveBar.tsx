@@ -82,7 +82,7 @@ function LastTap(): ReactElement {
         icon={online ? 'cloud-upload-outline' : 'cloud-offline'}
         title={describe(last)}
         detail={online ? t('stock.quick.saving') : t('stock.quick.kept', { count: waiting.length })}
-        onUndo={last.tried ? undefined : () => settleQuickMove(last)}
+        onUndo={last.sentAt ? undefined : () => settleQuickMove(last)}
       />
     );
   }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { errorMessage } from '@/lib/api';
 import { type PickedPhoto, pickPhotos, recoverPickedPhotos, uploadPhoto } from '@/lib/photos';
 import { randomId } from '@/lib/random-id';
-import { isFinalRefusal } from '@/lib/stock/outcome';
+import { isFinalRefusal } from '@/lib/retries';
 import { t } from '@/lib/text';
 import { showToast } from '@/stores/overlays';
 

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
@@ -50,8 +51,9 @@ export async function startBackgroundUpdates(
   orderId: string,
   listener: PositionListener,
 ): Promise<boolean> {
+  // The task manager calls itself available there too.
+  if (isRunningInExpoGo()) return false;
   try {
-    if (!(await TaskManager.isAvailableAsync())) return false;
     await writeJson(JOB_KEY, orderId);
     inApp = listener;
     await Location.startLocationUpdatesAsync(TASK, {

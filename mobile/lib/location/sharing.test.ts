@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
@@ -7,6 +8,7 @@ import { sendPosition } from '../realtime';
 import { writeJson } from '../storage';
 import { startSharing, stopSharing } from './sharing';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getForegroundPermissionsAsync: jest.fn(),
@@ -14,7 +16,7 @@ jest.mock('expo-location', () => ({
   stopLocationUpdatesAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isAvailableAsync: jest.fn() }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('../realtime', () => ({ sendPosition: jest.fn() }));
 jest.mock('../api', () => ({ ...jest.requireActual('../api/api-error'), request: jest.fn() }));
 
@@ -36,7 +38,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   AppState.currentState = 'active';
   request.mockResolvedValue({ ok: true });
-  TaskManager.isAvailableAsync.mockResolvedValue(true);
+  isRunningInExpoGo.mockReturnValue(false);
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   Location.startLocationUpdatesAsync.mockResolvedValue();
   Location.watchPositionAsync.mockResolvedValue({ remove: removeWatch });
@@ -91,7 +93,7 @@ describe('with the app in front', () => {
 
 describe('without background updates', () => {
   test.each([
-    ['missing', () => TaskManager.isAvailableAsync.mockResolvedValue(false)],
+    ['missing', () => isRunningInExpoGo.mockReturnValue(true)],
     ['refused', () => Location.startLocationUpdatesAsync.mockRejectedValue(new Error('refused'))],
   ])('watches in the foreground when they are %s', async (_, arrange) => {
     arrange();
@@ -101,7 +103,7 @@ describe('without background updates', () => {
   });
 
   test('leaves no watch behind when starts and a stop overlap', async () => {
-    TaskManager.isAvailableAsync.mockResolvedValue(false);
+    isRunningInExpoGo.mockReturnValue(true);
     await Promise.all([
       startSharing('a', onPosition),
       startSharing('b', onPosition),
@@ -112,7 +114,7 @@ describe('without background updates', () => {
   });
 
   test('says so when the watch cannot start either, and can start later', async () => {
-    TaskManager.isAvailableAsync.mockResolvedValue(false);
+    isRunningInExpoGo.mockReturnValue(true);
     Location.watchPositionAsync.mockRejectedValueOnce(new Error('Location services are off'));
     expect(await startSharing('job', onPosition)).toBe(false);
     expect(await startSharing('job', onPosition)).toBe(true);

@@ -13,8 +13,8 @@ import { useUndoBatch } from '@/hooks/stock/use-undo-batch';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useMoney } from '@/hooks/use-money';
 import { useOnline } from '@/hooks/use-online';
+import { isFinalRefusal } from '@/lib/retries';
 import { readDelivery, unitsIn } from '@/lib/stock/delivery';
-import { isFinalRefusal } from '@/lib/stock/outcome';
 import { t } from '@/lib/text';
 import {
   clearDelivery,
@@ -29,6 +29,7 @@ export function SaveDelivery(): ReactElement {
   const online = useOnline();
   const { offerUndo } = useUndoBatch();
   const [triedToSave, setTriedToSave] = useState(false);
+  const [lapsed, setLapsed] = useState(false);
   const units = t('stock.receive.units', { count: unitsIn(draft.lines) });
   const read = readDelivery(draft, currency);
 
@@ -42,9 +43,10 @@ export function SaveDelivery(): ReactElement {
   const save = (): void => {
     setTriedToSave(true);
     if (!('body' in read)) return;
-    const input = { body: read.body, retryKey: freezeDelivery() };
+    const retryKey = freezeDelivery();
+    if (!retryKey) return setLapsed(true);
     // Given here, it runs only if this screen is still open.
-    action.mutate(input, { onSuccess: () => goBack('/sell/stock') });
+    action.mutate({ body: read.body, retryKey }, { onSuccess: () => goBack('/sell/stock') });
   };
   const unsure = draft.retryKey !== null && !action.isPending;
 
@@ -58,6 +60,13 @@ export function SaveDelivery(): ReactElement {
         />
       ) : (
         <ErrorNotice error={action.error} />
+      )}
+      {lapsed && !unsure && (
+        <Notice
+          tone="warning"
+          title={t('stock.receive.unsureTitle')}
+          message={t('stock.tooOldToResend')}
+        />
       )}
       <OfflineNotice message={unsure ? undefined : t('stock.receive.offline')} />
       {triedToSave && 'mistakeIn' in read && (

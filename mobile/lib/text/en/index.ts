@@ -13,7 +13,6 @@ import { orders } from './orders';
 import { partner } from './partner';
 import { products } from './products';
 import { stock } from './stock';
-import { vendor } from './vendor';
 
 export const en = {
   account,
@@ -31,5 +30,4 @@ export const en = {
   partner,
   products,
   stock,
-  vendor,
 } as const;

@@ -5,6 +5,8 @@ export const network = {
   insecureAddress: 'A release build needs an https server address. Check EXPO_PUBLIC_API_URL.',
   photoTooLarge: 'A photo can be at most {{megabytes, number}} MB. Choose a smaller one.',
   cameraDenied: 'The camera is not allowed, so your photo library opened instead.',
+  deviceFull:
+    'This device could not keep your last change. Free some space before you close the app.',
   notFoundTitle: 'This page does not exist',
   goHome: 'Go to the start',
 } as const;

@@ -50,6 +50,8 @@ export const stock = {
     import: 'Import',
     undo: 'Undo',
   },
+  tooOldToResend:
+    'It got no answer, too long ago to send again safely. Look in the history before you enter it again.',
   quick: {
     sellOne: 'Sell one {{name}}',
     receiveOne: 'Receive one {{name}}',
