@@ -49,7 +49,9 @@ create unique index products_sku on products (vendor_id, sku_key) where sku_key 
 create unique index products_barcode on products (vendor_id, barcode_key)
   where barcode_key is not null;
 create index products_by_name on products (vendor_id, name_key, id);
-create index products_newest on products (seq) where active and not archived;
+-- "seq > 0" is always true. It keeps a store's or a category's list, which omit it, on their own
+-- indexes, where the planner would otherwise walk this one and filter.
+create index products_newest on products (seq) where active and not archived and seq > 0;
 create index products_by_store on products (vendor_id, seq) where active and not archived;
 create index products_by_category on products (category_id, seq) where active and not archived;
 create index products_by_price on products (price) where active and not archived;

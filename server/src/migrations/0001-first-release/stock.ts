@@ -26,7 +26,9 @@ create table stock_moves (
   note text
 );
 create index stock_moves_by_product on stock_moves (product_id, at, id);
-create index stock_moves_by_store on stock_moves (vendor_id, at, id);
+-- Always true: only a query that says so can use this index. Given the choice, the planner would
+-- walk it for a filtered history too, and read every move when the kind is rare.
+create index stock_moves_by_store on stock_moves (vendor_id, at, id) where id > 0;
 create index stock_moves_by_kind on stock_moves (vendor_id, kind, at, id)
   include (product_id, on_hand_delta, committed_delta, batch_id);
 create index stock_moves_by_batch on stock_moves (batch_id, at, id) where batch_id is not null;

@@ -10,7 +10,8 @@ import { searchQuery } from './search-words';
 type Row = Product & { seq: number };
 
 /** How many of the newest products a search tries before it turns to the word index. */
-const NEWEST_TRIED = 3000;
+const FIRST_TRY = 2000;
+const SECOND_TRY = 16_000;
 
 const onSale = sql`products where active and not archived`;
 const columns = sql`
@@ -54,16 +55,20 @@ export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<
     return toPage(rows, limit, (row) => row.seq);
   }
 
-  const newest = sql`select id, seq, words, price from ${shelf} order by seq desc`;
+  const newest = sql`
+    select id, seq, words, price from ${shelf}
+    ${(storeId ?? categoryId) ? sql`` : sql`and seq > 0 /* products_newest */`} order by seq desc`;
   if ((words ?? ids ?? minPrice ?? maxPrice) === undefined) return pageFrom(newest);
 
   // A common word fills its page among the newest products, and a rare one has few entries in the
   // index. The planner cannot tell which it was given, and either mistake reads the whole table.
-  if (!ids) {
+  for (const tried of ids ? [] : [FIRST_TRY, SECOND_TRY]) {
     const page = await pageFrom(
-      sql`select id, seq from (${newest} limit ${sql.lit(NEWEST_TRIED)}) p where ${matches}`,
+      sql`select id, seq from (${newest} limit ${sql.lit(tried)}) p where ${matches}`,
     );
     if (page.nextCursor) return page;
+    const secondTryWouldFill = (page.items.length * SECOND_TRY) / tried > limit;
+    if (!secondTryWouldFill) break;
   }
   return pageFrom(
     sql`select * from (select id, seq from ${shelf} and ${matches} offset 0) p order by seq desc`,

@@ -34,6 +34,7 @@ export async function listMoves(
       ${when(productId, sql`and m.product_id = ${productId}`)}
       ${when(kind, sql`and m.kind = ${kind}`)}
       ${when(batchId, sql`and m.batch_id = ${batchId}`)}
+      ${(productId ?? kind ?? batchId) ? sql`` : sql`and m.id > 0 /* stock_moves_by_store */`}
       ${when(after, sql`and (m.at, m.id) < (${after?.[0]}, ${after?.[1]})`)}
     order by m.at desc, m.id desc ${pageLimit(limit)}`.execute(db);
   return toPage(rows, limit, (move) => [move.at, Number(move.id)]);

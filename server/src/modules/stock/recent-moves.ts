@@ -8,8 +8,8 @@ export function recentMoves(vendorId: string, kinds: readonly MoveKind[]): RawBu
   return sql`(
     select product_id, kind, on_hand_delta, committed_delta from stock_moves m
     where ${inWindow} and kind in (${sql.join(kinds.map((kind) => sql.lit(kind)))})
-      and (batch_id is null or batch_id not in (
-        select distinct undoes_batch_id from stock_moves
-        where ${inWindow} and kind = 'undo' and undoes_batch_id is not null))
+      and batch_id in (
+        select distinct undoes_batch_id from stock_moves where ${inWindow} and kind = 'undo'
+      ) is not true
   )`;
 }
