@@ -71,6 +71,8 @@ interface IconButtonProps {
   color?: ColorName;
   /** Draws a disc of this colour behind the icon. */
   fill?: ColorName;
+  /** For a plus or minus, which is tapped in runs. */
+  repeats?: boolean;
   disabled?: boolean;
 }
 
@@ -80,11 +82,13 @@ export function IconButton({
   onPress,
   color = 'ink',
   fill,
+  repeats,
   disabled = false,
 }: IconButtonProps): ReactElement {
   return (
     <Tappable
       aria-label={label}
+      repeats={repeats}
       disabled={disabled}
       onPress={() => onPress()}
       className="h-11 w-11 items-center justify-center"

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Modal, Platform, Pressable, View } from 'react-native';
+import { Animated, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/lib/text';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
 import { ScrollArea } from './Screen';
+import { Tappable } from './Tappable';
 import { Heading } from './Text';
 
 interface SheetProps {
@@ -54,7 +55,8 @@ export function Sheet({
     >
       <AboveKeyboard inset={bottom}>
         <View className="flex-1 bg-black/50">
-          <Pressable
+          <Tappable
+            role="none"
             aria-hidden
             tabIndex={-1}
             onPress={onClose}

@@ -36,6 +36,7 @@ export function Stepper({
       </Text>
       <IconButton
         icon="add"
+        repeats
         fill="field"
         label={t('common.increase', { label })}
         disabled={disabled || value >= max}
