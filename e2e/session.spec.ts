@@ -135,3 +135,11 @@ test('a notice shows as a banner that opens its order', async ({ market, openAs 
   await button(page, 'View').click();
   await expect(page).toHaveURL(`/shop/order/${order.id}`);
 });
+
+test('a browser checks its copies of the scripts, so that an upgrade reaches it', async ({
+  page,
+}) => {
+  const loading = page.waitForResponse(/\.js$/);
+  await page.goto('/');
+  expect((await loading).headers()['cache-control']).toBe('no-cache');
+});

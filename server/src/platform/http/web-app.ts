@@ -4,7 +4,9 @@ import serveFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../errors';
 
-const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
+// Not scripts: Expo names one before it writes in the addresses of the others, so a new build can
+// have different text under the same name.
+const HASHED_FILE = /[.-][0-9a-f]{32}[.@](?!js)/;
 
 /** Serves the app's web export. A browser's unknown path is a screen, so it gets the page. */
 export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
