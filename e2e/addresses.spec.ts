@@ -29,6 +29,25 @@ test("the phone's position places the pin and fills in the town", async ({ marke
   expect(await save()).toMatchObject({ lat: 38.5816, lng: -121.4944, approximate: false });
 });
 
+test('a tap moves the pin on a map with no tiles, by the scale given', async ({
+  market,
+  openAs,
+}) => {
+  const { page, save } = await startAdding(market, openAs);
+  await page.getByRole('searchbox').fill('malmo');
+  await button(page, /^Malmö .*Sweden/).click();
+  await expect(page.getByText('a square is 500 m')).toBeVisible();
+  const centre = (await market.guest.call('GET /geo/search', { query: { q: 'malmo' } })).items[0];
+
+  const map = page.getByTestId('plain-map');
+  const { width, height } = await map.boundingBox();
+  await map.tap({ position: { x: width / 2, y: height / 2 - 32 } });
+  const saved = await save();
+  expect((saved.lat - centre.lat) * 111.32).toBeCloseTo(0.5, 1);
+  expect(saved.lng).toBeCloseTo(centre.lng, 3);
+  expect(saved).toMatchObject({ city: 'Malmö', approximate: true });
+});
+
 test('search finds a town whatever its accents', async ({ market, openAs }) => {
   const { page, save } = await startAdding(market, openAs);
   await page.getByRole('searchbox').fill('malmo');

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { AddressInput, Place } from '@marketplace/contract';
 import { addressInput } from '@marketplace/contract/schemas/addresses';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
@@ -26,7 +26,7 @@ export interface AddressForm {
   lookingUp: boolean;
   lookupError: ApiError | null;
   chooseTown: (town: Place) => void;
-  placePin: (point: Point) => Promise<void>;
+  placePin: (point: Point, approximate?: boolean) => Promise<void>;
   /** Checks the fields, finds the town of an address typed by hand, and passes on the whole. */
   submit: (save: (address: AddressInput) => void) => void;
 }
@@ -52,22 +52,26 @@ export function useAddressForm(initial: Partial<AddressInput>, phone: string): A
   });
   const [movedPin, setPin] = useState<Pin | null>(null);
   const [namesakes, setNamesakes] = useState<Place[]>([]);
+  // A slow lookup must not pull the pin back from where it has been put since.
+  const latestPoint = useRef<Point | null>(null);
   const pin = movedPin ?? pinOf(initial);
   const lookup = useMutation({
     mutationFn: (city: string) => findTowns(city, phone, pin ?? undefined),
   });
 
   function settle(next: Pin): void {
+    latestPoint.current = null;
     setPin(next);
     setNamesakes([]);
     form.setValue('city', next.city, { shouldDirty: true, shouldValidate: true });
   }
 
-  async function placePin(point: Point): Promise<void> {
-    setPin({ ...point, approximate: false, city: form.getValues('city') });
+  async function placePin(point: Point, approximate = false): Promise<void> {
+    latestPoint.current = point;
+    setPin({ ...point, approximate, city: form.getValues('city') });
     // Without the lookup the pin still stands, and the town can be typed.
     const town = await request('GET /geo/reverse', { query: point }).catch(() => null);
-    if (town) settle({ ...point, approximate: false, city: town.city });
+    if (town && latestPoint.current === point) settle({ ...point, approximate, city: town.city });
   }
 
   function pinFor(city: string, towns: Place[]): Pin | null {

@@ -17,7 +17,9 @@ export function AddressFields({ address }: { address: AddressForm }): ReactEleme
       <View className="gap-2">
         <TownSearch near={pin} onChoose={chooseTown} />
         <LocateButton onFound={placePin} />
-        {pin && <PinMap pin={pin} onPick={(point) => void placePin(point)} />}
+        {pin && (
+          <PinMap pin={pin} onPick={(point, approximate) => void placePin(point, approximate)} />
+        )}
       </View>
       <FormField
         control={control}

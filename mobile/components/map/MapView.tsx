@@ -2,21 +2,21 @@ import { createElement, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/kit';
-import type { Point } from '@/lib/location/position';
 import { t } from '@/lib/text';
 
 import { loadTiledMap } from './load-tiled-map';
 import type { MapContent } from './Marker';
-import { PlainMap } from './PlainMap';
+import { type PinPicking, PlainMap } from './PlainMap';
 
 interface MapViewProps extends MapContent {
   label: string;
   height: number;
-  /** Only a map with tiles can be picked from: a bare grid shows nothing to aim at. */
-  onPick?: (point: Point) => void;
+  /** A tap moves the pin: `onPick` gets one made on tiles, and `onGrid` one made without. */
+  onPick?: PinPicking['onPick'];
+  onGrid?: PinPicking;
 }
 
-export function MapView({ label, height, onPick, ...content }: MapViewProps): ReactElement {
+export function MapView({ label, height, onPick, onGrid, ...content }: MapViewProps): ReactElement {
   const [failed, setFailed] = useState(false);
   const tiledMap = failed ? null : loadTiledMap();
   return (
@@ -30,10 +30,13 @@ export function MapView({ label, height, onPick, ...content }: MapViewProps): Re
         {tiledMap ? (
           createElement(tiledMap, { ...content, onPick, onFail: () => setFailed(true) })
         ) : (
-          <PlainMap {...content} />
+          <PlainMap {...content} picking={onGrid} />
         )}
       </View>
       {tiledMap && onPick && <Text variant="caption">{t('map.movePin')}</Text>}
+      {!tiledMap && onGrid && (
+        <Text variant="caption">{t('map.movePinOnGrid', { metres: onGrid.squareMetres })}</Text>
+      )}
     </>
   );
 }

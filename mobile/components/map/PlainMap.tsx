@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Animated, type GestureResponderEvent, Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path, Polyline } from 'react-native-svg';
 
 import { colors } from '@/constants/tokens';
+import type { Point } from '@/lib/location/position';
 
 import { type MapContent, Marker, MARKER_SIZE, type MarkerKind } from './Marker';
-import { fitProjection, type Pixel } from './projection';
+import { fitProjection, type Pixel, scaledView } from './projection';
 
 const GRID = 32;
 const GLIDE_MS = 600;
@@ -40,14 +41,41 @@ function GlidingMarker({ kind, x, y }: Pixel & { kind: MarkerKind }): ReactEleme
   );
 }
 
+export interface PinPicking {
+  onPick: (point: Point) => void;
+  /** The side of a square of the grid, which is all that there is to aim by. */
+  squareMetres: number;
+}
+
+interface PlainMapProps extends MapContent {
+  picking?: PinPicking;
+}
+
 /** The known points on a grid, for when there are no map tiles. */
-export function PlainMap({ marks, line }: MapContent): ReactElement {
+export function PlainMap({ marks, line, picking }: PlainMapProps): ReactElement {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const project = fitProjection(marks, width, height);
+  // The grid holds still under a pin that was tapped onto it, and centres on any other.
+  const [tapped, setTapped] = useState<{ centre: Point; pin: Point } | null>(null);
+  const [pin] = marks;
+  const centre = tapped?.pin.lat === pin.lat && tapped.pin.lng === pin.lng ? tapped.centre : pin;
+  const view = picking && scaledView(centre, picking.squareMetres / GRID, width, height);
+  const project = view?.project ?? fitProjection(marks, width, height);
+
+  function pick({ nativeEvent: { locationX: x, locationY: y } }: GestureResponderEvent): void {
+    if (!view) return;
+    const point = view.pointAt({ x, y });
+    const atEdge = Math.min(x, y, width - x, height - y) < MARKER_SIZE / 2;
+    setTapped(atEdge ? null : { centre, pin: point });
+    picking.onPick(point);
+  }
+
   return (
     <View
       testID="plain-map"
       className="flex-1"
+      style={styles.surface}
+      onStartShouldSetResponder={() => picking !== undefined}
+      onResponderRelease={pick}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is out of sight measures 0 on the web.
         if (layout.width > 0) setSize(layout);
@@ -79,5 +107,6 @@ export function PlainMap({ marks, line }: MapContent): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  surface: { pointerEvents: 'box-only' },
   marker: { position: 'absolute', left: -MARKER_SIZE / 2, top: -MARKER_SIZE / 2 },
 });

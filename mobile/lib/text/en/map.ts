@@ -6,7 +6,8 @@ export const map = {
   partner: 'Delivery partner',
   justNow: 'Position updated just now',
   age: 'Position updated {{age}} ago',
-  approximate: 'Approximate: the pin is on the town’s centre.',
+  approximate: 'The pin is approximate. At the address, use your location to make it exact.',
   exact: 'The pin is on the exact spot.',
-  movePin: 'Tap the map to move it.',
+  movePin: 'Tap the map to move the pin.',
+  movePinOnGrid: 'Tap to move the pin. North is up, and a square is {{metres, number}} m.',
 } as const;
