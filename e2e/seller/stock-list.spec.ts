@@ -5,6 +5,7 @@ import {
   expectSaved,
   ledgerOf,
   loseReplies,
+  scan,
   stockRow,
 } from '../support/seller-steps';
 import { button, field, mentioned } from '../support/locators';
@@ -68,7 +69,7 @@ test('taps made offline are sent later, and one that is refused says why', async
   });
 
   await phone.context().setOffline(false);
-  await expect(mentioned(phone, 'Not saved: Sold 1 × Jam')).toBeVisible();
+  await expect(mentioned(phone, 'Not saved: Sold in shop: 1 × Jam')).toBeVisible();
   await expect(mentioned(phone, 'Jam has only 0 on hand')).toBeVisible();
   await expectSaved(vendor, tea, [9, 0, 9]);
   await checkScreen(phone, 'stock-refused');
@@ -185,4 +186,24 @@ test('far down a long list, a live change reads only the pages near the screen',
   await phone.mouse.wheel(0, -1_000_000);
   await expectRow(phone, 'Item 00001', [19, 0, 19]);
   expect(reads.length).toBeLessThanOrEqual(16);
+});
+
+test('signing out names the stock work that it would discard', async ({ market, openAs }) => {
+  const vendor = await market.vendor();
+  const tea = await market.product(vendor, { name: 'Tea', stock: 10, sku: 'TEA' });
+  const phone = await openAs(vendor, '/sell/stock/receive');
+  await scan(phone, 'TEA');
+  await expect(button(phone, /^Remove Tea/)).toBeVisible();
+  await phone.route('**/stock-moves', (route) => route.abort());
+  await phone.goto('/sell/stock');
+  await button(phone, 'Sell one Tea').click();
+  await phone.goto('/sell/profile');
+
+  await button(phone, 'Sign out').click();
+  await expect(phone.getByRole('dialog')).toContainText('1 stock change waiting to be sent');
+  await expect(phone.getByRole('dialog')).toContainText('a delivery of 1 product');
+  await checkScreen(phone, 'sign-out-unsaved');
+  await button(phone, 'Stay signed in').click();
+  await phone.unrouteAll();
+  await expectSaved(vendor, tea, [9, 0, 9]);
 });

@@ -4,19 +4,32 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/kit';
 import { toastError } from '@/hooks/use-api-action';
 import { t } from '@/lib/text';
-import { confirm } from '@/stores/overlays';
+import { confirm, type Question } from '@/stores/overlays';
 import { signOut } from '@/stores/session';
 
-export function SignOutButton(): ReactElement {
-  const leaving = useMutation({ mutationFn: signOut, onError: toastError });
-
-  async function ask(): Promise<void> {
-    const sure = await confirm({
+function question(losses: string[]): Question {
+  if (losses.length === 0) {
+    return {
       title: t('account.signOutTitle'),
       message: t('account.signOutMessage'),
       confirmLabel: t('account.signOut'),
-    });
-    if (sure) leaving.mutate();
+    };
+  }
+  return {
+    title: t('account.unsaved.title'),
+    message: [t('account.unsaved.message'), ...losses.map((loss) => `• ${loss}`)].join('\n'),
+    confirmLabel: t('account.unsaved.confirm'),
+    cancelLabel: t('account.unsaved.stay'),
+    destructive: true,
+  };
+}
+
+/** `unsavedWork` names what would be lost for good. */
+export function SignOutButton({ unsavedWork }: { unsavedWork?: () => string[] }): ReactElement {
+  const leaving = useMutation({ mutationFn: signOut, onError: toastError });
+
+  async function ask(): Promise<void> {
+    if (await confirm(question(unsavedWork?.() ?? []))) leaving.mutate();
   }
 
   return (

@@ -18,6 +18,7 @@ import { toastError, useApiAction } from '@/hooks/use-api-action';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { addressLines } from '@/lib/address-text';
 import { t } from '@/lib/text';
+import { unsavedStockWork } from '@/stores/unsaved-stock';
 
 import { StoreHeading } from './StoreHeading';
 import { PasswordSheet, PickupAddressSheet, StoreDetailsSheet } from './StoreSheets';
@@ -80,7 +81,7 @@ export function StoreProfile(): ReactElement {
       onRefresh={store.refetch}
     >
       <QueryView query={store}>{(data) => <StoreSettings store={data} />}</QueryView>
-      <SignOutButton />
+      <SignOutButton unsavedWork={unsavedStockWork} />
     </ScrollScreen>
   );
 }

@@ -20,6 +20,18 @@ export const account = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Anything kept only on this device, such as a cart or a draft, is removed.',
+  unsaved: {
+    title: 'Some stock work is not saved',
+    message: 'Signing out discards:',
+    taps_one: '{{count, number}} stock change waiting to be sent',
+    taps_other: '{{count, number}} stock changes waiting to be sent',
+    delivery_one: 'a delivery of {{count, number}} product',
+    delivery_other: 'a delivery of {{count, number}} products',
+    count_one: 'a count of {{count, number}} product',
+    count_other: 'a count of {{count, number}} products',
+    confirm: 'Discard and sign out',
+    stay: 'Stay signed in',
+  },
   store: {
     title: 'Profile',
     subtitle: 'Your store and your sign-in',
