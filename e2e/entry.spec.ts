@@ -130,3 +130,11 @@ test('a taken e-mail returns to its step with nothing lost, and approval arrives
   await market.sql(await page.getByText(/^UPDATE vendors/).innerText());
   await expect(page).toHaveURL('/sell');
 });
+
+test('an address that leads nowhere offers a way back', async ({ page }) => {
+  await page.goto('/no-such-screen');
+  await expect(page.getByText('This page does not exist')).toBeVisible();
+  await checkScreen(page, 'not-found');
+  await button(page, 'Go to the start').click();
+  await expect(page.getByText('What brings you here?')).toBeVisible();
+});

@@ -21,7 +21,7 @@ export function CartButton({ color = 'ink' }: { color?: ColorName }): ReactEleme
       {count > 0 && (
         <View className="absolute right-0 top-0 min-w-5 items-center rounded-full border border-surface bg-brand px-1 py-px">
           <Text variant="caption" weight="semibold" color="surface">
-            {count}
+            {count > 99 ? '99+' : count}
           </Text>
         </View>
       )}

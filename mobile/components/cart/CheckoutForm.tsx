@@ -107,8 +107,8 @@ export function CheckoutForm({ lines, flow }: CheckoutFormProps): ReactElement {
         )}
       </QueryView>
       <PaymentChoice value={payMethod} onChange={setPayMethod} />
-      <CheckoutReview lines={lines} />
       <NotesField />
+      <CheckoutReview lines={lines} />
     </CheckoutFrame>
   );
 }

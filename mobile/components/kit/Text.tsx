@@ -36,7 +36,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={`${size} ${WEIGHTS[weight ?? usualWeight]} ${className}`}
+      className={`min-w-0 ${size} ${WEIGHTS[weight ?? usualWeight]} ${className}`}
       style={[{ fontFamily, color: colors[color ?? usualColor] }, style]}
       {...props}
     />

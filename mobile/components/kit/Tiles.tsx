@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { colors, type ColorName } from '@/constants/tokens';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 import { TONES, type Tone } from './tones';
 
 const FIGURE_LOOKS = {
@@ -24,6 +24,13 @@ interface FigureTileProps {
   className?: string;
 }
 
+/** Browsers cannot shrink text to fit, and an amount that is cut short is no use. */
+function figureSize({ length }: string, look: keyof typeof FIGURE_LOOKS): TextProps['variant'] {
+  if (length > 12) return 'caption';
+  if (length > 9) return 'section';
+  return look === 'money' || length > 6 ? 'headline' : 'display';
+}
+
 export function FigureTile({
   label,
   value,
@@ -35,7 +42,6 @@ export function FigureTile({
   className = 'flex-1',
 }: FigureTileProps): ReactElement {
   const box = `min-h-28 gap-1 overflow-hidden border p-4 ${FIGURE_LOOKS[variant]} ${className}`;
-  const long = variant === 'money' || value.length > 6;
   const content = (
     <>
       <View
@@ -48,7 +54,12 @@ export function FigureTile({
         </Text>
         {icon && <Icon name={icon} color="brand-deep" />}
       </View>
-      <Text variant={long ? 'headline' : 'display'} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={figureSize(value, variant)}
+        weight="bold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
       {note ? (

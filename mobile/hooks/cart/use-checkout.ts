@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import type { ApiError } from '@/lib/api';
-import { problemText } from '@/lib/cart/changes';
+import { problemTexts } from '@/lib/cart/changes';
 import type { CartLine } from '@/lib/cart/lines';
 import { openShopTab } from '@/lib/shop-tabs';
 import { t } from '@/lib/text';
@@ -70,7 +70,7 @@ export function useCheckout(): CheckoutFlow {
     busy: isPending,
     placed: isSuccess,
     unsettled: onFirstTry ? null : attempt,
-    problems: problems.map((problem) => problemText(problem, variables?.lines ?? [], format)),
+    problems: problemTexts(problems, variables?.lines ?? [], format),
     error: problems.length > 0 ? null : error,
     dismissProblems: reset,
   };

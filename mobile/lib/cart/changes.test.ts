@@ -1,6 +1,6 @@
 import { cartOf, product, quantities } from '@/testing/products';
 
-import { problemText, refill } from './changes';
+import { problemTexts, refill } from './changes';
 
 const format = (minor) => `$${(minor / 100).toFixed(2)}`;
 const item = (id, qty) => ({ productId: id, name: id, price: 500, qty, photo: null });
@@ -40,6 +40,8 @@ test("a changed price shows old and new; other problems keep the server's words"
   const lines = cartOf([product('bread'), 2]);
   const dearer = { code: 'price_changed', productId: 'bread', price: 600, message: 'Changed' };
   const short = { code: 'out_of_stock', productId: 'bread', available: 1, message: 'Only 1' };
-  expect(problemText(dearer, lines, format)).toBe('bread was $5.00 and is now $6.00');
-  expect(problemText(short, lines, format)).toBe('Only 1');
+  expect(problemTexts([dearer, short, short], lines, format)).toEqual([
+    'bread was $5.00 and is now $6.00',
+    'Only 1',
+  ]);
 });

@@ -15,8 +15,7 @@ function priceText(name: string, oldPrice: number, price: number, format: Format
   return t('cart.changes.price', { name, oldPrice: format(oldPrice), price: format(price) });
 }
 
-/** `lines` are those that the refused checkout sent. */
-export function problemText(
+function problemText(
   { productId, price, message }: CheckoutProblem,
   lines: CartLine[],
   format: FormatMoney,
@@ -24,6 +23,15 @@ export function problemText(
   const line = lines.find((sent) => sent.productId === productId);
   if (!line || price === undefined || price === line.priceSnapshot) return message;
   return priceText(line.name, line.priceSnapshot, price, format);
+}
+
+/** `lines` are those that the refused checkout sent. A closed store is named once, not for each. */
+export function problemTexts(
+  problems: CheckoutProblem[],
+  lines: CartLine[],
+  format: FormatMoney,
+): string[] {
+  return [...new Set(problems.map((problem) => problemText(problem, lines, format)))];
 }
 
 /** Puts a past order's items in the cart at today's prices and stock, and says what differs. */

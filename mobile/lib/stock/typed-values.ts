@@ -1,6 +1,6 @@
 import { wholeNumber } from '@marketplace/contract/fields';
 import { limits } from '@marketplace/contract/limits';
-import { parseMoney } from '@marketplace/contract/money';
+import { parseMoney, toMajorText } from '@marketplace/contract/money';
 import * as z from 'zod';
 
 import { t } from '../text';
@@ -28,7 +28,10 @@ export function typedMoney<Output extends number | null>(
   return z
     .string()
     .trim()
-    .refine((typed) => typed === '' || parseMoney(typed, currency) !== null, t('stock.notMoney'))
+    .refine(
+      (typed) => typed === '' || parseMoney(typed, currency) !== null,
+      t('stock.notMoney', { example: toMajorText(450, currency) }),
+    )
     .transform((typed) => (typed === '' ? null : parseMoney(typed, currency)))
     .pipe(rule);
 }
