@@ -58,7 +58,11 @@ async function settle() {
 async function open(address) {
   const role = ROLE_OF_AREA[address.split('/')[1]];
   const session = role ? { role, user: userNamed('ana', { role }) } : OUTSIDE_AREAS[address];
-  fakeServer({ ...sampleHandlers(), 'GET /config': () => config, 'GET /me': () => session.user });
+  fakeServer({
+    ...sampleHandlers(),
+    'GET /config': () => ({ ...config, demo: true }),
+    'GET /me': () => session.user,
+  });
   useSession.setState({ user: null, config, ...session });
   renderRouter(APP, { initialUrl: address });
   await settle();
@@ -127,4 +131,10 @@ test('going back from signing in leads to the role picker, also by Android’s o
   else act(() => void listen.mock.calls.some(([, onPress]) => onPress()));
   await settle();
   expect(screen).toHavePathname('/');
+});
+
+test('the demo’s code stands out from its hint', async () => {
+  await open('/code');
+  expect(screen.getByText(/Any number works, with the code 123456\.$/)).toBeTruthy();
+  expect(screen.getByText('123456')).toBeTruthy();
 });

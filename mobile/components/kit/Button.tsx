@@ -14,7 +14,7 @@ const VARIANTS = {
   link: ['', 'link'],
 } satisfies Record<string, [box: string, ColorName]>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

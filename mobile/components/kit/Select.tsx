@@ -22,7 +22,7 @@ export interface ChoiceProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function OptionRow({
+function OptionRow({
   option,
   selected,
   onPress,

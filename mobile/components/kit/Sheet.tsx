@@ -6,6 +6,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
 import { ScrollArea } from './Screen';
+import { SwipeDown } from './SwipeDown';
 import { Tappable } from './Tappable';
 import { Heading } from './Text';
 
@@ -67,12 +68,14 @@ export function Sheet({
               className="w-full max-w-xl shrink self-center rounded-t-3xl bg-surface"
               style={{ paddingBottom: bottom }}
             >
-              <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-                <Heading variant="subtitle" numberOfLines={2} className="flex-1">
-                  {title}
-                </Heading>
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-              </View>
+              <SwipeDown onSwipe={onClose}>
+                <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+                  <Heading variant="subtitle" numberOfLines={2} className="flex-1">
+                    {title}
+                  </Heading>
+                  <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                </View>
+              </SwipeDown>
               {scroll ? (
                 <ScrollArea className="gap-4 px-4 pb-4 pt-1">{children}</ScrollArea>
               ) : (

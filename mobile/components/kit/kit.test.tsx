@@ -7,6 +7,7 @@ import {
   Platform,
   StyleSheet,
 } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { confirm, hideToast, showToast } from '@/stores/overlays';
 
@@ -90,4 +91,11 @@ test('a screen gives way to the keyboard, and takes all of its room back', async
   // Android reports the height between its system bars here.
   await keyboard('Hide', 728);
   expect(StyleSheet.flatten(frame().props.style).paddingBottom).toBe(0);
+});
+
+test('a swipe down its title closes a sheet', () => {
+  const onClose = jest.fn();
+  render(<Sheet visible title="Edit" onClose={onClose} />);
+  fireGestureHandler(getByGestureTestId('swipe-down'));
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

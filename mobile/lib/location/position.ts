@@ -29,10 +29,6 @@ export async function askLocationPermission(): Promise<boolean> {
   return (await Location.requestForegroundPermissionsAsync()).status === 'granted';
 }
 
-export function toPoint({ coords }: Location.LocationObject): Point {
-  return { lat: coords.latitude, lng: coords.longitude };
-}
-
 /** Asks for permission if need be. Indoors a fix may never come, so it gives up in time. */
 export async function currentPosition(): Promise<PositionResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -42,7 +38,7 @@ export async function currentPosition(): Promise<PositionResult> {
       timer = setTimeout(reject, FIX_TIMEOUT_MS);
       Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(resolve, reject);
     });
-    return { status: 'found', position: toPoint(fix) };
+    return { status: 'found', position: { lat: fix.coords.latitude, lng: fix.coords.longitude } };
   } catch {
     return { status: 'unavailable' };
   } finally {

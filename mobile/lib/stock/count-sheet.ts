@@ -8,7 +8,7 @@ import { t } from '../text';
 export type SheetProduct = [id: string, name: string, sku: string | null, barcode: string | null];
 
 /** Android cannot read back an entry past 2 MB. */
-export const MAX_SHEET_BYTES = 1_800_000;
+const MAX_SHEET_BYTES = 1_800_000;
 
 export const toSheetProduct = ({ id, name, sku, barcode }: CountSheetLine): SheetProduct => [
   id,

@@ -11,8 +11,9 @@ export const entry = {
   expired: 'You were signed out. Please sign in again.',
   demoTitle: 'This is a demo',
   demo: {
-    customer: 'No text is sent. Any number works, with the code 123456.',
-    partner: 'No text is sent. Use an approved partner’s number, with the code 123456.',
+    customer: 'No text is sent. Any number works, with the code <code>123456</code>.',
+    partner:
+      'No text is sent. Use an approved partner’s number, with the code <code>123456</code>.',
     vendor: 'The sample stores’ sign-ins were printed when the demo started.',
   },
   phoneSubtitle: 'We will text you a 6-digit code.',
