@@ -1,10 +1,11 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { View, type FlatListProps } from 'react-native';
 import { t } from '@/lib/text';
 import { ErrorNotice, Notice } from './Notice';
 import { EmptyState, LoadingState, QueryPlaceholder, type EmptyStateProps } from './States';
 import { usePullToRefresh } from './use-pull-to-refresh';
+import { VirtualList } from './VirtualList';
 
 type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
 
@@ -84,8 +85,7 @@ export function PagedList<Item>({
   };
 
   return (
-    <FlatList
-      tabIndex={0}
+    <VirtualList
       data={items}
       numColumns={columns}
       keyExtractor={keyOf}
@@ -105,9 +105,7 @@ export function PagedList<Item>({
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       initialNumToRender={8 / columns}
-      windowSize={9}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: 1,
         paddingVertical: padding,

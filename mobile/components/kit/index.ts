@@ -26,4 +26,5 @@ export { Heading, Text } from './Text';
 export { CountTile, FigureTile } from './Tiles';
 export type { Tone } from './tones';
 export { confirmDiscard, useLeaveGuard } from './use-leave-guard';
+export { VirtualList, type VirtualListProps } from './VirtualList';
 export { WizardProgress } from './WizardProgress';

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+
+import { VirtualList, type VirtualListProps } from '@/components/kit';
 
 /** A virtualised list of rows that are already on the phone, and may hold inputs. */
 export function DraftList<Item>({
   gap = 0,
   ...list
-}: FlatListProps<Item> & { gap?: number }): ReactElement {
+}: VirtualListProps<Item> & { gap?: number }): ReactElement {
   return (
-    <FlatList
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+    <VirtualList
       // Android drops the keyboard when the focused row is clipped.
       removeClippedSubviews={false}
-      windowSize={9}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingVertical: 12, gap }}
       {...list}
     />

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/kit';
-import { type Figures, figureText } from '@/lib/stock/figures';
-import { t } from '@/lib/text';
+import { type Figures } from '@/lib/stock/figures';
+import { figureText, t } from '@/lib/text';
 
 interface FigureCellProps {
   label: string;

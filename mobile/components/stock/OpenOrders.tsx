@@ -5,8 +5,7 @@ import { View } from 'react-native';
 
 import { Button, ErrorNotice, Heading, SettingRow, Text } from '@/components/kit';
 import { useApiList } from '@/hooks/use-api-query';
-import { figureText } from '@/lib/stock/figures';
-import { t } from '@/lib/text';
+import { figureText, t } from '@/lib/text';
 
 const SHOWN_AT_ONCE = 5;
 

@@ -6,8 +6,7 @@ import { IconButton, Tappable, Text } from '@/components/kit';
 import { useLiveProduct } from '@/hooks/stock/use-live-product';
 import { tick } from '@/lib/haptics';
 import { codeOf } from '@/lib/stock/codes';
-import { figureText } from '@/lib/stock/figures';
-import { t } from '@/lib/text';
+import { figureText, t } from '@/lib/text';
 import { hideToast } from '@/stores/overlays';
 import { tapStock } from '@/stores/quick-move-sender';
 

@@ -1,6 +1,8 @@
 import type { VendorProduct } from '@marketplace/contract';
 import { forSale, shortBy, type StockLevel } from '@marketplace/contract/stock-rules';
 
+import { figureText } from '../text';
+
 export type Figures = Pick<VendorProduct, 'onHand' | 'committed' | 'stock'>;
 
 export function figuresOf(onHand: number, committed: number): Figures {
@@ -14,10 +16,6 @@ export function levelOf(product: VendorProduct): StockLevel | null {
   if (product.stock === 0) return 'out';
   return product.stock <= product.lowStockThreshold ? 'low' : null;
 }
-
-const grouped = new Intl.NumberFormat('en');
-
-export const figureText = (figure: number): string => grouped.format(figure);
 
 /** A change always shows its direction: "+3", "−3" or "0". */
 export function changeText(change: number, write = figureText): string {

@@ -21,5 +21,12 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+const grouped = new Intl.NumberFormat('en');
+
+export const figureText = (figure: number): string => grouped.format(figure);
+
+// i18next's own makes a formatter for each new set of values, and keeps them all.
+i18n.services.formatter?.add('number', figureText);
+
 /** The app has one language for its whole run, so components and plain modules share this. */
 export const t = i18n.t;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { AmountRow, Button, Card, ErrorNotice, StatePill, Text } from '@/components/kit';
 import { useApiAction } from '@/hooks/use-api-action';
-import { changeText, figureText } from '@/lib/stock/figures';
-import { t } from '@/lib/text';
+import { changeText } from '@/lib/stock/figures';
+import { figureText, t } from '@/lib/text';
 import { confirm, showToast } from '@/stores/overlays';
 
 export function BatchSummary({ batch }: { batch: StockBatch }): ReactElement {

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Tappable, Text } from '@/components/kit';
-import { figureText } from '@/lib/stock/figures';
 import { forecastText } from '@/lib/stock/reorder';
-import { t } from '@/lib/text';
+import { figureText, t } from '@/lib/text';
 
 import { NameAndCode } from '../NameAndCode';
 

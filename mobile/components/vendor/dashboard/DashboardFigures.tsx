@@ -5,8 +5,7 @@ import { View } from 'react-native';
 
 import { FigureTile } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
-import { figureText } from '@/lib/stock/figures';
-import { t } from '@/lib/text';
+import { figureText, t } from '@/lib/text';
 
 export function DashboardFigures({ figures }: { figures: Dashboard }): ReactElement {
   const money = useMoney();
