@@ -8,6 +8,7 @@ test('check 4: a product added with price 1500 and stock 3 is found, and shows "
   const vendor = await market.vendor();
   const shop = await openAs(vendor, '/sell/products');
   await expect(mentioned(shop, 'Add your first product')).toBeVisible();
+  await expect(button(shop, 'Import a spreadsheet')).toBeVisible();
   await checkScreen(shop, 'products-empty');
 
   await button(shop, 'Add product').click();

@@ -138,3 +138,13 @@ test('the demo’s code stands out from its hint', async () => {
   expect(screen.getByText(/Any number works, with the code 123456\.$/)).toBeTruthy();
   expect(screen.getByText('123456')).toBeTruthy();
 });
+
+test('a double tap opens a screen once', async () => {
+  await open('/shop/account');
+  const addresses = screen.getByRole('button', { name: /^Addresses/ });
+  fireEvent.press(addresses);
+  fireEvent.press(addresses);
+  await settle();
+  await press('Back');
+  expect(screen).toHavePathname('/shop/account');
+});

@@ -36,7 +36,7 @@ export function CustomerAccount(): ReactElement | null {
         <SettingRow
           icon="location-outline"
           label={t('addresses.title')}
-          onPress={() => router.push('/shop/addresses')}
+          onPress={() => router.navigate('/shop/addresses')}
         />
         <NotificationRow />
         <DeletionRow />

@@ -33,7 +33,7 @@ export function CartFooter({ lines }: { lines: CartLine[] }): ReactElement {
       <Button
         label={t('cart.checkout.title')}
         disabled={empty || !online}
-        onPress={() => router.push('/shop/checkout')}
+        onPress={() => router.navigate('/shop/checkout')}
       />
     </>
   );

@@ -18,7 +18,7 @@ export function CartNotices(): ReactElement {
           title={t('cart.checkout.unsettled')}
           action={{
             label: t('cart.checkout.finish'),
-            onPress: () => router.push('/shop/checkout'),
+            onPress: () => router.navigate('/shop/checkout'),
           }}
         />
       )}

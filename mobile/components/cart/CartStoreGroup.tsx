@@ -28,7 +28,7 @@ function CartLineRow({ line }: { line: CartLine }): ReactElement {
     <View className="border-b border-field pb-1">
       <View className="-mr-3 flex-row">
         <Tappable
-          onPress={() => router.push(`/shop/product/${productId}`)}
+          onPress={() => router.navigate(`/shop/product/${productId}`)}
           className="flex-1 flex-row gap-3"
         >
           <Picture uri={photoSource(line.photo, 'thumb')?.uri} className="h-16 w-16 rounded-lg" />
@@ -73,7 +73,7 @@ export function CartStoreGroup({ group }: { group: StoreGroup }): ReactElement {
   return (
     <Card className="gap-3 px-4 pb-4 pt-1">
       <Tappable
-        onPress={() => router.push(`/shop/store/${group.vendorId}`)}
+        onPress={() => router.navigate(`/shop/store/${group.vendorId}`)}
         className="-mb-2 min-h-11 flex-row items-center gap-2"
       >
         <Icon name="storefront-outline" color="brand-deep" />

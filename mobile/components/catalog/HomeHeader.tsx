@@ -20,7 +20,7 @@ export function HomeHeader(): ReactElement {
           {t('catalog.searchProducts')}
         </Text>
       </Tappable>
-      <CategoryChips onChoose={(id) => router.push(`/shop/category/${id}`)} />
+      <CategoryChips onChoose={(id) => router.navigate(`/shop/category/${id}`)} />
     </GradientHeader>
   );
 }

@@ -24,7 +24,7 @@ export function ProductFacts({ product }: { product: Product }): ReactElement {
           icon="storefront-outline"
           label={product.storeName}
           detail={t('catalog.visitStore')}
-          onPress={() => router.push(`/shop/store/${product.vendorId}`)}
+          onPress={() => router.navigate(`/shop/store/${product.vendorId}`)}
         />
       </View>
       {product.description !== '' && (

@@ -38,7 +38,7 @@ export function StoreShelf({ stores }: { stores: ApiList<Store> }): ReactElement
       size="small"
       label={t('common.seeAll')}
       spokenLabel={t('catalog.seeAllStores')}
-      onPress={() => router.push('/shop/stores')}
+      onPress={() => router.navigate('/shop/stores')}
     />
   );
   return (

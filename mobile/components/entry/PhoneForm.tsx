@@ -12,7 +12,7 @@ import { useCodeRequestStore } from '@/stores/code-request';
 
 import { PhoneEntry } from './PhoneEntry';
 
-const enterCode = (): void => router.push('/code');
+const enterCode = (): void => router.navigate('/code');
 
 export function PhoneForm(): ReactElement {
   const form = useForm({ resolver: zodResolver(codeRequest), defaultValues: { phone: '' } });

@@ -47,7 +47,7 @@ export function VendorLoginForm(): ReactElement {
       <Button
         label={t('entry.register')}
         variant="outline"
-        onPress={() => router.push('/register')}
+        onPress={() => router.navigate('/register')}
       />
     </>
   );

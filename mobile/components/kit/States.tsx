@@ -14,6 +14,7 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  otherAction?: EmptyStateProps['action'];
 }
 
 export function EmptyState({
@@ -22,6 +23,7 @@ export function EmptyState({
   message,
   tone = 'neutral',
   action,
+  otherAction,
 }: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-10">
@@ -31,6 +33,7 @@ export function EmptyState({
       </Heading>
       {message ? <Text className="text-center">{message}</Text> : null}
       {action && <Button {...action} className="mt-3 min-w-48" />}
+      {otherAction && <Button {...otherAction} variant="link" />}
     </View>
   );
 }

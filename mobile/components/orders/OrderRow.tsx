@@ -18,7 +18,7 @@ export function OrderRow({ order }: { order: Order }): ReactElement {
   return (
     <Card
       className="flex-row items-center gap-3 p-3"
-      onPress={() => router.push(`/sell/order/${order.id}`)}
+      onPress={() => router.navigate(`/sell/order/${order.id}`)}
     >
       <View
         aria-hidden

@@ -35,7 +35,7 @@ export function PurchaseCard({ order }: { order: Order }): ReactElement {
   const [first, ...others] = order.items;
   const name = first?.name ?? '';
   return (
-    <Card onPress={() => router.push(`/shop/order/${order.id}`)}>
+    <Card onPress={() => router.navigate(`/shop/order/${order.id}`)}>
       <View className="flex-row items-center gap-2">
         <Text variant="section" numberOfLines={1} className="flex-1">
           {order.storeName}

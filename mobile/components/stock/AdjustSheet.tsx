@@ -148,7 +148,7 @@ export function AdjustSheet({
               variant="secondary"
               icon="time-outline"
               label={t('stock.history.title')}
-              onPress={() => void leave(() => router.push(`/sell/stock/${id}`))}
+              onPress={() => void leave(() => router.navigate(`/sell/stock/${id}`))}
             />
           )}
         </View>

@@ -34,7 +34,7 @@ export function OpenOrders({ product }: { product: VendorProduct }): ReactElemen
           label={t('stock.history.order', { number: String(order.number) })}
           detail={`${order.customerName} · ${t(`orders.status.${order.status}`)}`}
           trailing={<Text variant="section">{`× ${figureText(units.get(order.id) ?? 0)}`}</Text>}
-          onPress={() => router.push(`/sell/order/${order.id}`)}
+          onPress={() => router.navigate(`/sell/order/${order.id}`)}
         />
       ))}
       {orders.hasNextPage && (

@@ -19,7 +19,7 @@ function Tool({ name, icon, href, inProgress = false }: ToolProps): ReactElement
   return (
     <Tappable
       aria-label={inProgress ? t('stock.tools.inProgress', { label }) : label}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       className="min-w-14 grow items-center gap-1"
     >
       <View>

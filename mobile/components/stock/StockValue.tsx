@@ -21,7 +21,7 @@ function LossRow({ loss }: { loss: StockSummary['losses'][number] }): ReactEleme
         withoutCost > 0 ? t('stock.value.lossWithoutCost', { units, count: withoutCost }) : units
       }
       trailing={<Text variant="label">{money.format(loss.value)}</Text>}
-      onPress={() => router.push({ pathname: '/sell/stock/history', params: { kind } })}
+      onPress={() => router.navigate({ pathname: '/sell/stock/history', params: { kind } })}
     />
   );
 }

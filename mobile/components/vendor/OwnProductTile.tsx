@@ -18,7 +18,7 @@ export function OwnProductTile({ product: saved }: { product: VendorProduct }): 
     <Card
       variant="seller"
       className="grow overflow-hidden"
-      onPress={() => router.push(`/sell/product/${product.id}`)}
+      onPress={() => router.navigate(`/sell/product/${product.id}`)}
     >
       <Picture
         uri={photoSource(product.photos[0], 'thumb')?.uri}

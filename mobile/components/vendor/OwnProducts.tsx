@@ -38,7 +38,7 @@ export function OwnProducts(): ReactElement {
             variant="soft"
             icon="layers-outline"
             label={t('stock.title')}
-            onPress={() => router.push('/sell/stock')}
+            onPress={() => router.navigate('/sell/stock')}
           />
           <Button
             size="small"
@@ -46,7 +46,7 @@ export function OwnProducts(): ReactElement {
             icon="add"
             label={t('common.add')}
             spokenLabel={t('products.add')}
-            onPress={() => router.push('/sell/product/new')}
+            onPress={() => router.navigate('/sell/product/new')}
           />
         </View>
       }

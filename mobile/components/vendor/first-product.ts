@@ -7,5 +7,6 @@ export const firstProduct = {
   icon: 'cube-outline',
   title: t('products.first'),
   message: t('products.firstHint'),
-  action: { label: t('products.firstAction'), onPress: () => router.push('/sell/product/new') },
+  action: { label: t('products.firstAction'), onPress: () => router.navigate('/sell/product/new') },
+  otherAction: { label: t('products.firstImport'), onPress: () => router.navigate('/sell/import') },
 } as const;

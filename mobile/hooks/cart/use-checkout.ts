@@ -44,7 +44,7 @@ function announce(orders: Order[]): void {
 
 function showOrders([first, ...others]: Order[]): void {
   openShopTab('/shop/orders');
-  if (first && others.length === 0) router.push(`/shop/order/${first.id}`);
+  if (first && others.length === 0) router.navigate(`/shop/order/${first.id}`);
 }
 
 export function useCheckout(): CheckoutFlow {

@@ -10,10 +10,10 @@ function handOver(key: ReadKey, record: { id: string }): void {
 
 export function openProduct(product: Product): void {
   handOver('GET /products/:id', product);
-  router.push(`/shop/product/${product.id}`);
+  router.navigate(`/shop/product/${product.id}`);
 }
 
 export function openStore(store: Store): void {
   handOver('GET /stores/:id', store);
-  router.push(`/shop/store/${store.id}`);
+  router.navigate(`/shop/store/${store.id}`);
 }

@@ -107,7 +107,7 @@ export function useCodeLookup(
     },
     create: (barcode) => {
       beingCreated.current = barcode;
-      router.push({ pathname: '/sell/product/new', params: { barcode } });
+      router.navigate({ pathname: '/sell/product/new', params: { barcode } });
     },
     settle,
   };

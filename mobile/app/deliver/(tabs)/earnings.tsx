@@ -5,6 +5,6 @@ import { MoneyOverview } from '@/components/money/MoneyOverview';
 
 export default function EarningsRoute(): ReactElement {
   return (
-    <MoneyOverview payee="partner" onOpen={(id) => router.push(`/deliver/settlement/${id}`)} />
+    <MoneyOverview payee="partner" onOpen={(id) => router.navigate(`/deliver/settlement/${id}`)} />
   );
 }

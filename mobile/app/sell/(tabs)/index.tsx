@@ -19,7 +19,7 @@ export default function Dashboard(): ReactElement {
       variant="outline"
       icon="layers-outline"
       label={t('stock.title')}
-      onPress={() => router.push('/sell/stock')}
+      onPress={() => router.navigate('/sell/stock')}
     />
   );
   return (

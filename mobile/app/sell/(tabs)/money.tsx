@@ -4,5 +4,7 @@ import type { ReactElement } from 'react';
 import { MoneyOverview } from '@/components/money/MoneyOverview';
 
 export default function MoneyRoute(): ReactElement {
-  return <MoneyOverview payee="vendor" onOpen={(id) => router.push(`/sell/settlement/${id}`)} />;
+  return (
+    <MoneyOverview payee="vendor" onOpen={(id) => router.navigate(`/sell/settlement/${id}`)} />
+  );
 }

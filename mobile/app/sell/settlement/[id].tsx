@@ -9,7 +9,7 @@ export default function VendorSettlementRoute(): ReactElement {
     <SettlementLines
       id={id}
       back="/sell/money"
-      onOpenOrder={(orderId) => router.push(`/sell/order/${orderId}`)}
+      onOpenOrder={(orderId) => router.navigate(`/sell/order/${orderId}`)}
     />
   );
 }

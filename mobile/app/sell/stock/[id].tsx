@@ -14,7 +14,7 @@ export default function StockOfProduct(): ReactElement {
       size="small"
       variant="outline"
       label={t('products.editor.editTitle')}
-      onPress={() => router.push(`/sell/product/${id}`)}
+      onPress={() => router.navigate(`/sell/product/${id}`)}
     />
   );
   return (

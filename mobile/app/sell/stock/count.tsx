@@ -18,7 +18,10 @@ export default function Count(): ReactElement {
         icon="cloud-upload-outline"
         tone="warning"
         title={t('stock.review.unsureTitle')}
-        action={{ label: t('common.continue'), onPress: () => router.push('/sell/stock/review') }}
+        action={{
+          label: t('common.continue'),
+          onPress: () => router.navigate('/sell/stock/review'),
+        }}
       />
     </Screen>
   );

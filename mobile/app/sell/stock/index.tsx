@@ -32,12 +32,12 @@ export default function Stock(): ReactElement {
           <IconButton
             icon="time-outline"
             label={t('stock.history.title')}
-            onPress={() => router.push('/sell/stock/history')}
+            onPress={() => router.navigate('/sell/stock/history')}
           />
           <IconButton
             icon="scan-outline"
             label={t('stock.scan.title')}
-            onPress={() => router.push('/sell/stock/scan')}
+            onPress={() => router.navigate('/sell/stock/scan')}
           />
         </>
       }

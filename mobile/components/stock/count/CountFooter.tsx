@@ -19,7 +19,7 @@ export function CountFooter({ total, onFind }: CountFooterProps): ReactElement {
   const online = useOnline();
   const review = (): void => {
     const [, name] = findMistake() ?? [];
-    if (name === undefined) return router.push('/sell/stock/review');
+    if (name === undefined) return router.navigate('/sell/stock/review');
     onFind(name);
     showToast({ message: t('stock.count.fix', { name }), tone: 'danger' });
   };

@@ -35,6 +35,7 @@ export function MoveList({ header, ...filter }: MoveListProps): ReactElement {
       empty={{
         icon: 'time-outline',
         title: t(filter.kind ? 'stock.history.noneOfKind' : 'stock.history.none'),
+        message: filter.kind ? undefined : t('stock.history.noneHint'),
       }}
     />
   );

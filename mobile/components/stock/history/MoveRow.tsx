@@ -50,7 +50,7 @@ export function MoveRow({ move, place }: { move: StockMove; place: MovePlace }):
   return (
     <Tappable
       disabled={!href}
-      onPress={() => href && router.push(href)}
+      onPress={() => href && router.navigate(href)}
       className="flex-row items-center gap-2 border-b border-field py-3"
     >
       <View className="mr-1 self-start">

@@ -66,7 +66,7 @@ export function ResultStep({ result, onAnother }: ResultStepProps): ReactElement
           variant="secondary"
           icon="time-outline"
           label={t('imports.seeBatch')}
-          onPress={() => router.push(`/sell/stock/batch/${batchId}`)}
+          onPress={() => router.navigate(`/sell/stock/batch/${batchId}`)}
         />
       ) : null}
       {keptStock.length > 0 && <KeptStock products={keptStock} />}

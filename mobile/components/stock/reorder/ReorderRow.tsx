@@ -13,7 +13,7 @@ export function ReorderRow({ line }: { line: ReorderLine }): ReactElement {
   const { productId, name, stock, suggested } = line;
   return (
     <Tappable
-      onPress={() => router.push(`/sell/stock/${productId}`)}
+      onPress={() => router.navigate(`/sell/stock/${productId}`)}
       className="min-h-16 flex-row items-center gap-3 border-b border-field py-2"
     >
       <NameAndCode name={name} details={[t('stock.reorder.left', { stock }), forecastText(line)]} />

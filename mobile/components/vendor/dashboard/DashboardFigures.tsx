@@ -17,7 +17,7 @@ export function DashboardFigures({ figures }: { figures: Dashboard }): ReactElem
           label={t('dashboard.ordersToday')}
           value={figureText(figures.ordersToday)}
           note={t('dashboard.ordersTodayNote')}
-          onPress={() => router.push('/sell/all-orders')}
+          onPress={() => router.navigate('/sell/all-orders')}
         />
         <FigureTile
           corner="figure-2"
@@ -33,7 +33,7 @@ export function DashboardFigures({ figures }: { figures: Dashboard }): ReactElem
           label={t('dashboard.lowStock')}
           value={figureText(figures.lowStock)}
           note={t('dashboard.lowStockNote')}
-          onPress={() => router.push('/sell/stock?level=low')}
+          onPress={() => router.navigate('/sell/stock?level=low')}
         />
         <FigureTile
           corner="figure-4"

@@ -29,7 +29,7 @@ export function DashboardPanel<Item>({
       label={t('common.seeAll')}
       spokenLabel={all.spokenLabel}
       className="-mr-3"
-      onPress={() => router.push(all.href)}
+      onPress={() => router.navigate(all.href)}
     />
   );
   return (

@@ -12,7 +12,7 @@ import { DashboardPanel } from './DashboardPanel';
 function LowRow({ product: { id, name, stock } }: { product: VendorProduct }): ReactElement {
   return (
     <Tappable
-      onPress={() => router.push(`/sell/stock/${id}`)}
+      onPress={() => router.navigate(`/sell/stock/${id}`)}
       className="min-h-12 flex-row items-center gap-3 overflow-hidden rounded-lg border border-line bg-surface py-2 pl-4 pr-3"
     >
       <View className="absolute inset-y-0 left-0 w-1.5 bg-brand" />

@@ -11,6 +11,7 @@ export const products = {
   first: 'Add your first product',
   firstHint: 'Customers can order it as soon as you save it.',
   firstAction: 'New product',
+  firstImport: 'Import a spreadsheet',
   editor: {
     newTitle: 'New product',
     newSubtitle: 'A name, a category and a price are enough',

@@ -91,6 +91,7 @@ export const stock = {
     filter: 'Kind of change',
     everything: 'All changes',
     none: 'No changes yet',
+    noneHint: 'Every order, delivery, sale and count is listed here.',
     noneOfKind: 'No changes of this kind',
     order: 'Order\u00a0#{{number}}',
     unpaidOrder: 'Order awaiting payment',
