@@ -26,12 +26,17 @@ const storage: PersistStorage<unknown> = {
   },
 };
 
+/** A later version must be able to read what every earlier one stored. */
+type Format<State> =
+  | { version: 1; migrate?: never }
+  | { version: number; migrate: (stored: unknown, storedVersion: number) => State };
+
 /**
  * A zustand store that survives restarts and belongs to one user: it is emptied at sign out, and
- * when someone else signs in. Raise `version` when its shape changes; older data is dropped.
+ * when someone else signs in. Raise `version` when its shape changes.
  */
 export function createUserStore<State extends object>(
-  { name, version }: { name: string; version: number },
+  { name, version, migrate }: { name: string } & Format<NoInfer<State>>,
   initialise: StateCreator<State, [['zustand/persist', unknown]]>,
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
@@ -39,7 +44,7 @@ export function createUserStore<State extends object>(
       name: PREFIX + name,
       version,
       storage,
-      migrate: () => ({}),
+      migrate,
     }),
   );
   stores.push({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/kit';
-import { type Figures } from '@/lib/stock/figures';
+import type { Figures } from '@/lib/stock/figures';
 import { figureText, t } from '@/lib/text';
 
 interface FigureCellProps {
