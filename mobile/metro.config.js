@@ -14,8 +14,9 @@ const LEFT_OUT = [
   // Messages in other languages, and tools that compile or convert schemas.
   { file: /\/zod\/v4\/locales\/index\./ },
   { file: /\/zod\/v4\/\w+\/(compile|(de)?serialize|from-json-schema|json-schema-generator)\./ },
-  // NativeWind wants it for animation classes alone, which tailwind.config.js turns off.
-  { file: /\/react-native-reanimated\//, from: /\/react-native-css-interop\// },
+  // NativeWind wants it for animation classes alone, which tailwind.config.js turns off, and
+  // gestures do without it.
+  { file: /\/react-native-reanimated\//, from: /\/react-native-(css-interop|gesture-handler)\// },
   // Browsers have their own.
   { file: /\/intl-pluralrules\//, only: 'web' },
   // The router's list of screens keeps the layouts and each role's first screen. The others come

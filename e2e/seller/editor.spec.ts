@@ -171,3 +171,29 @@ test('photos: six at most, bad files refused, a failed one sent again, any one t
   const saved = await vendor.call('GET /vendor/products/:id', { params: { id } });
   expect(saved.photos).toEqual([blue, red, green, teal, pink]);
 });
+
+test('editing after a save whose reply was lost adds no second product', async ({
+  market,
+  openAs,
+}) => {
+  const vendor = await market.vendor();
+  const phone = await openAs(vendor, '/sell/product/new');
+  await field(phone, 'Name').fill('Plum jam');
+  await button(phone, 'Category: Choose').click();
+  await phone.getByRole('radio', { name: 'Groceries' }).click();
+  await field(phone, 'Price').fill('5');
+  await field(phone, 'Stock').fill('3');
+  const loseReply = async (route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  await phone.route('**/vendor/products', loseReply, { times: 1 });
+  const lost = phone.waitForEvent('requestfailed');
+  await button(phone, 'Save').click();
+  await lost;
+
+  await field(phone, 'Price').fill('6');
+  await button(phone, 'Save').click();
+  await expect(mentioned(phone, 'An earlier try at this was already saved')).toBeVisible();
+  expect((await vendor.call('GET /vendor/products')).items).toMatchObject([{ price: 500 }]);
+});

@@ -42,7 +42,7 @@ export async function runOnce(
       .executeTakeFirst();
     if (!first) throw error;
     if (fingerprint.equals(first.fingerprint)) return first.reply;
-    throw new Refusal('key_reused', 'This Idempotency-Key was already used for another request');
+    throw new Refusal('key_reused', 'An earlier try at this was already saved, with other details');
   }
 }
 

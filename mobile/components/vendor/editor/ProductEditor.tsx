@@ -1,5 +1,5 @@
 import type { VendorProduct } from '@marketplace/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -24,6 +24,7 @@ import {
   type ParsedProduct,
   productFormOf,
 } from '@/lib/stock/product-form';
+import { randomId } from '@/lib/random-id';
 import { t } from '@/lib/text';
 import { showToast } from '@/stores/overlays';
 
@@ -64,6 +65,8 @@ export function ProductEditor({ product, barcode = '' }: ProductEditorProps): Re
     showToast({ message: t('products.editor.saved', { name }), tone: 'success' });
     leave();
   };
+  // One key whatever is typed, so editing after a save that timed out cannot add a second product.
+  const [retryKey] = useState(randomId);
   const create = useApiAction('POST /vendor/products', { form, onSuccess });
   const update = useApiAction('PATCH /vendor/products/:id', { form, onSuccess });
   const { error, isPending } = product ? update : create;
@@ -71,7 +74,7 @@ export function ProductEditor({ product, barcode = '' }: ProductEditorProps): Re
   const taken = errors.sku?.message ?? errors.barcode?.message;
 
   const save = (parsed: ParsedProduct): void => {
-    if (!product) return create.mutate({ body: parsed });
+    if (!product) return create.mutate({ body: parsed, retryKey });
     const body = editedFields(saved, form.getValues(), parsed);
     if (Object.keys(body).length === 0) leave();
     else update.mutate({ params: { id: product.id }, body });
