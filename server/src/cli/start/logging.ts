@@ -65,6 +65,7 @@ export class RequestLog extends LogController {
   override incomingRequest(): void {}
 
   override requestCompleted(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    if (request.log.level !== 'info') return;
     const outcome = { status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
     const failure = error ? { err: error } : {};
     request.log.info({ ...describeRequest(request), ...outcome, ...failure }, 'request');

@@ -9,6 +9,8 @@ import { searchQuery } from './search-words';
 
 type Row = Product & { seq: number };
 
+const productKey = z.int();
+
 /** How many of the newest products a search tries before it turns to the word index. */
 const FIRST_TRY = 2000;
 const SECOND_TRY = 16_000;
@@ -34,7 +36,7 @@ export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<
   const { q, ids, categoryId, storeId, minPrice, maxPrice, limit } = query;
   const words = q ? searchQuery(q) : undefined;
   if (words === '') return { items: [], nextCursor: null };
-  const before = readCursor(query.cursor, z.int());
+  const before = readCursor(query.cursor, productKey);
 
   // Indexes hold these in newest-first order.
   const shelf = sql`${onSale}
