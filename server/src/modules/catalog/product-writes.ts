@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   barcodeKey,
   fold,
@@ -37,8 +38,11 @@ const columns = sql.raw(COLUMNS);
 const lineColumns = sql.raw(COLUMNS.replace(/\w+/g, 'line.$&'));
 
 function withChanges<Base extends object>(base: Base, changes: object): Base {
-  const given = Object.entries(changes).filter(([, value]) => value !== undefined);
-  return { ...base, ...Object.fromEntries(given) };
+  const merged = { ...base } as Record<string, unknown>;
+  for (const [field, value] of Object.entries(changes)) {
+    if (value !== undefined) merged[field] = value;
+  }
+  return merged as Base;
 }
 
 export function nameKey(name: string): string {
@@ -48,7 +52,16 @@ export function nameKey(name: string): string {
 function toRow(product: Details): object {
   const { id, name, description, price, photos, tags, active, archived, sku, barcode } = product;
   return {
-    ...{ id, name, description, price, photos, tags, active, archived, sku, barcode },
+    id,
+    name,
+    description,
+    price,
+    photos,
+    tags,
+    active,
+    archived,
+    sku,
+    barcode,
     cost: product.cost,
     category_id: product.categoryId,
     compare_at: product.compareAt,
@@ -80,11 +93,17 @@ async function save(
   products: Details[],
   statement: (lines: RawBuilder<unknown>) => RawBuilder<unknown>,
 ): Promise<void> {
+  async function pieceFrom(start: number): Promise<string> {
+    await nextTurn();
+    return JSON.stringify(products.slice(start, start + ROWS_AT_ONCE).map(toRow));
+  }
+  // The next piece is made ready while the database writes this one.
+  let json = await pieceFrom(0);
   for (let start = 0; start < products.length; start += ROWS_AT_ONCE) {
-    const json = JSON.stringify(products.slice(start, start + ROWS_AT_ONCE).map(toRow));
-    await statement(sql`jsonb_populate_recordset(null::products, ${json}) line`)
-      .execute(work.db)
-      .catch((error: unknown) => Promise.reject(explain(error)));
+    [json] = await Promise.all([
+      pieceFrom(start + ROWS_AT_ONCE),
+      statement(sql`jsonb_populate_recordset(null::products, ${json}) line`).execute(work.db),
+    ]).catch((error: unknown) => Promise.reject(explain(error)));
   }
   work.emit({ type: 'changed', userId: vendorId, topics: ['stock'] });
 }

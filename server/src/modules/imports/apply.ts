@@ -59,16 +59,12 @@ const setStock = (productId: string, onHandDelta: number): NewMove => ({
 });
 
 async function addProducts(work: Work, vendorId: string, rows: ImportRow[]): Promise<NewMove[]> {
-  const moves: NewMove[] = [];
-  for await (const piece of inPieces(rows)) {
-    const products = piece.map(({ after }) => after as Omit<NewProduct, 'stock'>);
-    const ids = await insertProducts(work, vendorId, products);
-    ids.forEach((id, index) => {
-      const onHand = piece[index]?.after.onHand;
-      if (onHand) moves.push(setStock(id, onHand));
-    });
-  }
-  return moves;
+  const products = rows.map(({ after }) => after as Omit<NewProduct, 'stock'>);
+  const ids = await insertProducts(work, vendorId, products);
+  return ids.flatMap((id, index) => {
+    const onHand = rows[index]?.after.onHand;
+    return onHand ? [setStock(id, onHand)] : [];
+  });
 }
 
 /** A row that turns out to have nothing left to write is marked as skipped. */
@@ -84,22 +80,20 @@ async function changeProducts(
   );
   const moves: NewMove[] = [];
   const keptStock: ImportResult['keptStock'] = [];
-  for await (const piece of inPieces(rows)) {
-    const changes = piece.flatMap((entry) => {
-      const { row, productId, before } = entry;
-      const { onHand: inFile, ...details } = entry.after;
-      const { name, onHand } = locked(productId);
-      const hasDetails = Object.keys(details).length > 0;
-      if (inFile !== undefined && onHand === before.onHand) {
-        moves.push(setStock(productId, inFile - onHand));
-      } else if (inFile !== undefined) {
-        keptStock.push({ row, productId, name, onHand, inFile });
-        if (!hasDetails) entry.status = 'skipped';
-      }
-      return hasDetails ? [{ id: productId, ...details }] : [];
-    });
-    if (changes.length > 0) await updateProducts(work, vendorId, changes);
-  }
+  const changes = rows.flatMap((entry) => {
+    const { row, productId, before } = entry;
+    const { onHand: inFile, ...details } = entry.after;
+    const { name, onHand } = locked(productId);
+    const hasDetails = Object.keys(details).length > 0;
+    if (inFile !== undefined && onHand === before.onHand) {
+      moves.push(setStock(productId, inFile - onHand));
+    } else if (inFile !== undefined) {
+      keptStock.push({ row, productId, name, onHand, inFile });
+      if (!hasDetails) entry.status = 'skipped';
+    }
+    return hasDetails ? [{ id: productId, ...details }] : [];
+  });
+  if (changes.length > 0) await updateProducts(work, vendorId, changes);
   return { moves, keptStock };
 }
 
