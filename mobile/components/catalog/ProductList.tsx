@@ -11,6 +11,7 @@ interface ProductListProps {
   filter?: Pick<ProductQuery, 'q' | 'categoryId' | 'storeId' | 'minPrice' | 'maxPrice'>;
   empty?: ComponentProps<typeof EmptyState>;
   showStore?: boolean;
+  firstRows?: number;
   onRefresh?: () => Promise<unknown>;
   /** Scrolls above the products. */
   children?: ReactNode;
@@ -26,6 +27,7 @@ export function ProductList({
   filter = {},
   empty = NO_PRODUCTS,
   showStore = true,
+  firstRows,
   onRefresh,
   children,
 }: ProductListProps): ReactElement {
@@ -39,6 +41,7 @@ export function ProductList({
       empty={empty}
       onRefresh={onRefresh}
       columns={2}
+      firstRows={firstRows}
       gap={8}
       padding={8}
     />

@@ -54,7 +54,7 @@ export function StoreShelf({ stores }: { stores: ApiList<Store> }): ReactElement
             data={stores.items}
             keyExtractor={(store) => store.id}
             renderItem={({ item }) => <StoreTile store={item} />}
-            initialNumToRender={5}
+            initialNumToRender={4}
             onEndReached={() => stores.hasNextPage && void stores.fetchNextPage()}
             ListEmptyComponent={<Text>{t('catalog.noStores')}</Text>}
             contentContainerStyle={{ gap: 8, paddingHorizontal: 12 }}

@@ -17,6 +17,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and stays through its loading and empty states. */
   header?: ReactNode;
   columns?: 1 | 2;
+  /** How many rows it takes to fill the screen. The rest follow once these are drawn. */
+  firstRows?: number;
   gap?: number;
   padding?: number;
   /** Refreshes what the header shows, along with the list. */
@@ -60,6 +62,7 @@ export function PagedList<Item>({
   empty,
   header,
   columns = 1,
+  firstRows = 8 / columns,
   gap = 12,
   padding = 16,
   onRefresh,
@@ -104,7 +107,7 @@ export function PagedList<Item>({
       onViewableItemsChanged={onViewableItemsChanged}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
-      initialNumToRender={8 / columns}
+      initialNumToRender={firstRows}
       refreshControl={refreshControl}
       contentContainerStyle={{
         flexGrow: 1,

@@ -11,7 +11,7 @@ export default function HomeRoute(): ReactElement {
   const stores = useApiList('GET /stores');
   return (
     <Screen background="ground" header={<HomeHeader />}>
-      <ProductList onRefresh={stores.refetch}>
+      <ProductList firstRows={2} onRefresh={stores.refetch}>
         <StoreShelf stores={stores} />
         <Heading variant="subtitle" className="px-2 pt-1">
           {t('catalog.newProducts')}
