@@ -17,3 +17,8 @@ input::placeholder,
 textarea::placeholder {
   color: theme('colors.ink-soft');
 }
+
+/* The tab navigator only stacks the other tabs behind, where each frame would still paint them. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

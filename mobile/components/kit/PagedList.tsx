@@ -1,6 +1,7 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type FlatListProps } from 'react-native';
+import { colors, type ColorName } from '@/constants/tokens';
 import { t } from '@/lib/text';
 import { ErrorNotice, Notice } from './Notice';
 import { EmptyState, LoadingState, QueryPlaceholder, type EmptyStateProps } from './States';
@@ -21,6 +22,8 @@ interface PagedListProps<Item> {
   firstRows?: number;
   gap?: number;
   padding?: number;
+  /** The colour behind the list. A browser scrolls and repaints an opaque list with less work. */
+  background?: ColorName;
   /** Refreshes what the header shows, along with the list. */
   onRefresh?: () => Promise<unknown>;
   onRowsInView?: (first: number, last: number) => void;
@@ -65,6 +68,7 @@ export function PagedList<Item>({
   firstRows = 8 / columns,
   gap = 12,
   padding = 16,
+  background,
   onRefresh,
   onRowsInView,
 }: PagedListProps<Item>): ReactElement {
@@ -109,6 +113,7 @@ export function PagedList<Item>({
       onEndReachedThreshold={1.5}
       initialNumToRender={firstRows}
       refreshControl={refreshControl}
+      style={background && { backgroundColor: colors[background] }}
       contentContainerStyle={{
         flexGrow: 1,
         paddingVertical: padding,

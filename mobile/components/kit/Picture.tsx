@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { PictureImage } from './PictureImage';
 
 interface PictureProps {
   uri: string | null | undefined;
@@ -27,20 +27,7 @@ export function Picture({
   return (
     <View className={`items-center justify-center overflow-hidden bg-field ${className}`}>
       <Icon name={icon} size={24} color="outline" />
-      {uri ? (
-        <Image
-          source={{ uri }}
-          placeholder={previewUri}
-          placeholderContentFit={fit}
-          recyclingKey={uri}
-          alt={label}
-          accessibilityLabel={label}
-          accessible={label !== ''}
-          contentFit={fit}
-          cachePolicy="memory-disk"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <PictureImage uri={uri} previewUri={previewUri} label={label} fit={fit} /> : null}
     </View>
   );
 }

@@ -38,12 +38,15 @@ export function Screen({
 interface ScrollAreaProps {
   /** Replaces the content's usual padding and gap. */
   className?: string;
+  /** The colour behind the area. A browser scrolls and repaints an opaque one with less work. */
+  background?: ColorName;
   onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
 }
 
 export function ScrollArea({
   className = 'gap-4 p-4',
+  background,
   onRefresh,
   children,
 }: ScrollAreaProps): ReactElement {
@@ -53,6 +56,7 @@ export function ScrollArea({
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      style={background && { backgroundColor: colors[background] }}
       contentContainerStyle={{ flexGrow: 1 }}
     >
       <View className={`grow ${className}`}>{children}</View>
@@ -64,12 +68,13 @@ export function ScrollArea({
 export function ScrollScreen({
   className,
   onRefresh,
+  background = 'surface',
   children,
   ...screen
 }: ScreenProps & ScrollAreaProps): ReactElement {
   return (
-    <Screen {...screen}>
-      <ScrollArea className={className} onRefresh={onRefresh}>
+    <Screen background={background} {...screen}>
+      <ScrollArea className={className} background={background} onRefresh={onRefresh}>
         {children}
       </ScrollArea>
     </Screen>

@@ -1,36 +1,55 @@
-import { memo, type ReactElement } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
-
-type RenderRow<Item> = (row: { item: Item; index: number }) => ReactElement;
-
-export interface VirtualListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
-  renderItem: RenderRow<Item>;
-}
+import { createContext, memo, use, type ReactElement } from 'react';
+import { type CellRendererProps, FlatList, type FlatListProps, View } from 'react-native';
 
 interface RowProps<Item> {
   item: Item;
   index: number;
-  render: RenderRow<Item>;
 }
 
-function Row<Item>({ item, index, render }: RowProps<Item>): ReactElement {
+type RenderRow<Item> = (row: RowProps<Item>) => ReactElement;
+
+/** A row draws its own separator, since a cell is not drawn again when its neighbours change. */
+export interface VirtualListProps<Item> extends Omit<
+  FlatListProps<Item>,
+  'renderItem' | 'ItemSeparatorComponent'
+> {
+  renderItem: RenderRow<Item>;
+}
+
+/** Takes a new `renderItem` to the rows, past the cells that stand still. */
+const RenderContext = createContext<RenderRow<never> | null>(null);
+
+const Row = memo(function Row({ item, index }: RowProps<unknown>): ReactElement {
+  const render = use(RenderContext) as RenderRow<unknown>;
   return render({ item, index });
+});
+
+function Cell({
+  style,
+  onLayout,
+  onFocusCapture,
+  children,
+}: CellRendererProps<unknown>): ReactElement {
+  return <View {...{ style, onLayout, onFocusCapture }}>{children}</View>;
 }
 
-// FlatList asks for every row again whenever it adds one, or its data changes.
-const SteadyRow = memo(Row) as typeof Row;
+// FlatList asks for every cell again whenever it adds one, or its data changes.
+const SteadyCell = memo(Cell, (old, next) => old.item === next.item && old.index === next.index);
 
 /** Draws only the rows that changed, and new ones a few at a time, so that no frame is held up. */
 export function VirtualList<Item>({ renderItem, ...list }: VirtualListProps<Item>): ReactElement {
   return (
-    <FlatList
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      windowSize={7}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={10}
-      renderItem={({ item, index }) => <SteadyRow item={item} index={index} render={renderItem} />}
-      {...list}
-    />
+    <RenderContext value={renderItem}>
+      <FlatList
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={10}
+        CellRendererComponent={SteadyCell}
+        renderItem={({ item, index }) => <Row item={item} index={index} />}
+        {...list}
+      />
+    </RenderContext>
   );
 }

@@ -33,6 +33,7 @@ export function StockList({ q, level, header, onOpen }: StockListProps): ReactEl
       query={list}
       onRowsInView={list.showRows}
       gap={0}
+      background="surface"
       header={header}
       keyOf={(product) => product.id}
       renderItem={(product) => <StockRow product={product} onOpen={onOpen} />}

@@ -93,8 +93,12 @@ export function Counting(): ReactElement {
         key={search.q}
         data={shown}
         keyExtractor={([id]) => id}
-        renderItem={({ item }) => <CountRow product={item} />}
-        ItemSeparatorComponent={Hairline}
+        renderItem={({ item, index }) => (
+          <>
+            {index > 0 && <Hairline />}
+            <CountRow product={item} />
+          </>
+        )}
         ListHeaderComponent={search.q ? null : aboveRows}
         ListEmptyComponent={
           <EmptyState
