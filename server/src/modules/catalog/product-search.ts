@@ -59,14 +59,14 @@ export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<
 
   const newest = sql`
     select id, seq, words, price from ${shelf}
-    ${(storeId ?? categoryId) ? sql`` : sql`and seq > 0 /* products_newest */`} order by seq desc`;
+    ${(storeId ?? categoryId) ? sql`` : sql`and seq > 0 /* products_newest */`}`;
   if ((words ?? ids ?? minPrice ?? maxPrice) === undefined) return pageFrom(newest);
 
   // A common word fills its page among the newest products, and a rare one has few entries in the
   // index. The planner cannot tell which it was given, and either mistake reads the whole table.
   for (const tried of ids ? [] : [FIRST_TRY, SECOND_TRY]) {
     const page = await pageFrom(
-      sql`select id, seq from (${newest} limit ${sql.lit(tried)}) p where ${matches}`,
+      sql`select id, seq from (${newest} order by seq desc limit ${sql.lit(tried)}) p where ${matches}`,
     );
     if (page.nextCursor) return page;
     const secondTryWouldFill = (page.items.length * SECOND_TRY) / tried > limit;
