@@ -1,12 +1,15 @@
-import './launch';
-
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
 import { serverAddress } from '@/lib/api';
+import { watchNetwork } from '@/lib/network';
 import { queryClient } from '@/lib/query/client';
-import { useSession } from '@/stores/session';
+import { restoreSession, useSession } from '@/stores/session';
+
+void SplashScreen.preventAutoHideAsync();
+watchNetwork();
+void restoreSession();
 
 /** Holds the splash screen until the device's storage has been read. */
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {

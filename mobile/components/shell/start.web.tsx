@@ -4,11 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
 import type { ComponentType, ReactElement } from 'react';
-import { flushSync } from 'react-dom';
 
-import { areaOf, useSession } from '@/stores/session';
-
-import { launched } from './launch';
 import { laterScreen } from './preload-screens.web';
 
 interface RouteModule {
@@ -28,20 +24,8 @@ function routeAt(file: string): RouteModule {
 
 const routes = Object.assign(routeAt, { keys: ctx.keys }) as typeof ctx;
 
-/** Someone who is signed in starts in their area, which saves drawing the index only to leave it. */
-function skipIndex(): void {
-  const session = useSession.getState();
-  if (session.user && location.pathname === '/') {
-    history.replaceState(null, '', `/${areaOf(session)}`);
-  }
+function App(): ReactElement {
+  return <ExpoRoot context={routes} />;
 }
 
-function start(): void {
-  skipIndex();
-  const address = new URL(location.href);
-  const App = (): ReactElement => <ExpoRoot context={routes} location={address} />;
-  // A browser keeps compiled only what ran as the script loaded, so the first screen is drawn now.
-  flushSync(() => registerRootComponent(App));
-}
-
-void launched.then(start);
+registerRootComponent(App);
