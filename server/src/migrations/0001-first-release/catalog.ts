@@ -55,7 +55,36 @@ create index products_by_name on products (vendor_id, name_key, id);
 create index products_newest on products (seq) where active and not archived and seq > 0;
 create index products_by_store on products (vendor_id, seq) where active and not archived;
 create index products_by_category on products (category_id, seq) where active and not archived;
-create index products_by_price on products (price) where active and not archived;
-create index products_words on products using gin (words) with (gin_pending_list_limit = 64)
-  where active and not archived;
+
+-- Prices are cut into steps 0.2% apart. A price lies in three bands, of 1, 16 and 256 steps, so
+-- that a few bands cover any range. A band's number is made of its width and its first step.
+create function price_step(price bigint) returns integer language sql immutable
+  return floor(ln(greatest(price, 1)::float8) * 512);
+create function price_band(step integer, width integer) returns integer language sql immutable
+  return width * 100000 + step / width * width;
+create function price_bands(price integer) returns integer[] language sql immutable
+  return array[price_band(price_step(price), 1), price_band(price_step(price), 16),
+    price_band(price_step(price), 256)];
+create function bands_covering(lowest bigint, highest bigint) returns integer[]
+  language plpgsql stable as $$
+declare
+  step integer := price_step(lowest);
+  -- 43 of the widest bands hold every integer.
+  beyond integer := case when highest < 2 ^ 31 then price_step(highest) + 1 else 43 * 256 end;
+  width integer;
+  bands integer[] := '{}';
+begin
+  while step < beyond loop
+    width := case when step % 256 = 0 and step + 256 <= beyond then 256
+      when step % 16 = 0 and step + 16 <= beyond then 16 else 1 end;
+    bands := bands || price_band(step, width);
+    step := step + width;
+  end loop;
+  return bands;
+end $$;
+
+-- Every filter of a search is in one index, which intersects them before any row is read.
+create index products_search on products
+  using gin (words, price_bands(price), (array[category_id]), (array[vendor_id]))
+  with (gin_pending_list_limit = 256) where active and not archived;
 `;

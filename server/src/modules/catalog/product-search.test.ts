@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { sharedMarket } from '../../../test/market';
 import { transact } from '../../platform/work';
 import { insertProducts } from './product-writes';
@@ -19,6 +19,7 @@ beforeAll(async () => {
   await market.product(bakery, { ...baked, name: 'Cream bun', active: false });
   await market.product(grocer, { name: 'Ice cream', price: 600, tags: ['frozen dessert'] });
   await market.product(grocer, { name: 'ЧАЙ Straße', price: 300 });
+  await market.product(grocer, { name: 'Schwarzwälderkirsch', price: 2000 });
 });
 
 test.each([
@@ -30,6 +31,9 @@ test.each([
   [{ q: 'l’orange' }, ["Tarte à l'orange"]],
   [{ q: 'чай strasse' }, ['ЧАЙ Straße']],
   [{ q: 'ream' }, []],
+  [{ q: 'schwarzwalde' }, ['Schwarzwälderkirsch']],
+  [{ q: 'schwarzwalderk' }, ['Schwarzwälderkirsch']],
+  [{ q: 'schwarzwalders' }, []],
   [{ q: "' & | ! :* \\" }, []],
   [{ q: 'dessert', categoryId: 'bakery' }, ['Crème Brûlée']],
   [{ minPrice: 450, maxPrice: 600 }, ['Ice cream', 'Crème Brûlée']],
@@ -57,26 +61,79 @@ test('a closed store stays in view, last, and a suspended one goes', async () =>
   );
 });
 
-test('in a large catalogue, common and rare words both page to the end', async () => {
-  const many = Array.from({ length: 3500 }, (_, index) => ({
-    name: `Bulk ${index % 100 === 0 ? 'saffron' : 'rice'} ${index}`,
-    categoryId: 'groceries',
-    price: 100,
+describe('behind thousands of newer products', () => {
+  const prices = [1, 2, 99, 100, 599, 600, 601, 4999, 5000, 5001, 99_999_999, 100_000_000];
+  const older = Array.from({ length: 2400 }, (_, index) => ({
+    name: `Bulk ${index % 50 === 0 ? 'saffron' : 'rice'} ${index % 7 === 0 ? 'tin' : 'bag'} ${index}`,
+    categoryId: index % 11 === 0 ? 'pets' : 'groceries',
+    price: prices[index % 13] ?? index,
   }));
-  await transact(market.context, (work) => insertProducts(work, grocer.id, many));
-  for (const [q, limit] of [
-    ['saffron', 32],
-    ['bulk', 100],
-  ]) {
-    const found = [];
-    let cursor;
-    do {
-      const page = await customer.call('GET /products', { query: { q, limit, cursor } });
-      found.push(...page.items.map((item) => item.name));
-      cursor = page.nextCursor;
-    } while (cursor);
-    const wanted = many.map((item) => item.name).filter((name) => name.toLowerCase().includes(q));
-    expect(found).toEqual(wanted.reverse());
-  }
-  expect(await names({ q: 'ice cream' })).toEqual(['Ice cream']);
+  const newer = Array.from({ length: 3100 }, (_, index) => ({
+    name: `Bulk ${index % 400 === 0 ? 'saffron' : 'lentils'} ${index}`,
+    categoryId: 'groceries',
+    price: 700,
+  }));
+  let wholesaler;
+
+  beforeAll(async () => {
+    wholesaler = await market.vendor();
+    const rival = await market.vendor({ storeName: 'Suspended' });
+    await market.product(rival, { name: 'Bulk saffron tin', price: 600 });
+    await market.sql(`UPDATE vendors SET status = 'suspended' WHERE id = '${rival.id}'`);
+    await transact(market.context, (work) =>
+      insertProducts(work, wholesaler.id, [...older, ...newer]),
+    );
+  });
+
+  test.each([
+    { q: 'bulk' },
+    { q: 'saffron' },
+    { q: 'rice' },
+    { q: 'saf t' },
+    { q: 'rice lentils' },
+    { q: 'tin', categoryId: 'groceries' },
+    { q: 'tin', categoryId: 'pets' },
+    { q: 'bulk', maxPrice: 0 },
+    { q: 'bulk', minPrice: 0, maxPrice: 1 },
+    { q: 'bulk', minPrice: 600, maxPrice: 600 },
+    { q: 'tin', minPrice: 100, maxPrice: 4999 },
+    { q: 'tin', minPrice: 5001, maxPrice: Number.MAX_SAFE_INTEGER },
+    { minPrice: 100_000_000 },
+    { minPrice: Number.MAX_SAFE_INTEGER },
+    { minPrice: 5000, maxPrice: 4999 },
+  ])('%j pages through every match', async (filters) => {
+    const { q = '', categoryId, minPrice = 0, maxPrice = Infinity } = filters;
+    const wanted = [...older, ...newer].filter(
+      (product) =>
+        q.split(' ').every((word) => ` ${product.name.toLowerCase()}`.includes(` ${word}`)) &&
+        product.categoryId === (categoryId ?? product.categoryId) &&
+        product.price >= minPrice &&
+        product.price <= maxPrice,
+    );
+    const limit = wanted.length > 500 ? 100 : 32;
+    for (const storeId of wanted.length > 500 ? [undefined] : [undefined, wholesaler.id]) {
+      const found = [];
+      let cursor;
+      do {
+        const query = { ...filters, storeId, limit, cursor };
+        const page = await customer.call('GET /products', { query });
+        found.push(...page.items.map((item) => item.name));
+        cursor = page.nextCursor;
+      } while (cursor);
+      expect(found).toEqual(wanted.map((product) => product.name).reverse());
+    }
+  });
+});
+
+test('the bands of a price range hold every price in it, and none far outside', async () => {
+  const wrong = await market.sql(`
+    WITH prices AS (SELECT DISTINCT round(1.23 ^ n)::int + off AS price
+      FROM generate_series(0, 103) n, generate_series(0, 1) off),
+    ranges AS MATERIALIZED (
+      SELECT a.price AS low, b.price AS high, bands_covering(a.price, b.price) AS bands
+      FROM prices a JOIN prices b ON a.price <= b.price AND (a.price::bigint + b.price) % 11 = 0)
+    SELECT low, high, price FROM ranges, prices
+    WHERE CASE WHEN price_bands(price) && bands THEN price NOT BETWEEN low * 0.998 AND high * 1.002
+      ELSE price BETWEEN low AND high END`);
+  expect(wrong).toEqual([]);
 });

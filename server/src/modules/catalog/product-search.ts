@@ -2,20 +2,19 @@ import type { Page, Product, ProductQuery } from '@marketplace/contract';
 import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../../platform/database';
-import { when } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
 import { pageLimit, readCursor, toPage } from '../../platform/paging';
+import { afterCursor, inSearchIndex, matches, type Search, shelf } from './search-filters';
 import { searchQuery } from './search-words';
 
 type Row = Product & { seq: number };
 
 const productKey = z.int();
 
-/** How many of the newest products a search tries before it turns to the word index. */
-const FIRST_TRY = 2000;
-const SECOND_TRY = 16_000;
+/** How many rows the first turn may walk, and take from the index, where each costs far more. */
+const FIRST_TURN = { walked: 3000, found: 2000 };
+const TURN_GROWTH = 8;
 
-const onSale = sql`products where active and not archived`;
 const columns = sql`
   p.id, p.seq, vendor_id, category_id, name, description, p.price, compare_at, stock, photos, tags,
   updated_at, store.*`;
@@ -32,47 +31,72 @@ export async function findProduct(db: Db, id: string): Promise<Product> {
   return rows[0];
 }
 
+function newestOf(candidates: RawBuilder<unknown>, search: Search): RawBuilder<Row> {
+  return sql`
+    select ${columns} from (select id, seq from ${candidates}) found,
+      lateral (select * from products where id = found.id limit 1) p, ${approvedStore}
+    order by found.seq desc ${pageLimit(search.limit)}`;
+}
+
+const pageOf = (rows: Row[], { limit }: Search): Page<Product> =>
+  toPage(rows, limit, (row) => row.seq);
+
+async function pageFrom(
+  db: Db,
+  candidates: RawBuilder<unknown>,
+  search: Search,
+): Promise<Page<Product>> {
+  return pageOf((await newestOf(candidates, search).execute(db)).rows, search);
+}
+
+/** Whether the shelf goes on past the products walked, and if so what the index finds. */
+async function askIndex(
+  db: Db,
+  search: Search,
+  { walked, found }: typeof FIRST_TURN,
+): Promise<Page<Product> | 'nothing older' | 'too many'> {
+  const sorted = sql`(
+    select * from hits where complete and ${matches(search)} ${afterCursor(search)}
+    order by seq desc) p`;
+  const { rows } = await sql<Row & { hasOlder: boolean; complete: boolean }>`
+    with older as materialized (
+      select seq from ${shelf(search)} order by seq desc offset ${sql.lit(walked)} limit 1
+    ), hits as materialized (
+      select id, seq, words, price from ${inSearchIndex(search)} and exists (table older)
+      limit ${found}
+    )
+    select * from (
+      select exists (table older) as has_older, count(*) < ${found} as complete from hits
+    ) tally left join lateral (${newestOf(sorted, search)}) page on true
+    order by seq desc`.execute(db);
+  if (!rows[0]?.hasOlder) return 'nothing older';
+  if (!rows[0].complete) return 'too many';
+  return pageOf(rows[0].id ? rows : [], search);
+}
+
 export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<Product>> {
-  const { q, ids, categoryId, storeId, minPrice, maxPrice, limit } = query;
+  const { q, ids, minPrice, maxPrice } = query;
   const words = q ? searchQuery(q) : undefined;
   if (words === '') return { items: [], nextCursor: null };
-  const before = readCursor(query.cursor, productKey);
-
-  // Indexes hold these in newest-first order.
-  const shelf = sql`${onSale}
-    ${when(storeId, sql`and vendor_id = ${storeId}`)}
-    ${when(categoryId, sql`and category_id = ${categoryId}`)}
-    ${when(before, sql`and seq < ${before}`)}`;
-  const matches = sql`true
-    ${when(words, sql`and words @@ ${words}::tsquery`)}
-    ${when(ids, sql`and id = any(${ids}::uuid[])`)}
-    ${when(minPrice, sql`and price >= ${minPrice}::bigint`)}
-    ${when(maxPrice, sql`and price <= ${maxPrice}::bigint`)}`;
-
-  async function pageFrom(candidates: RawBuilder<unknown>): Promise<Page<Product>> {
-    const { rows } = await sql<Row>`
-      select ${columns} from (${candidates}) found,
-        lateral (select * from products where id = found.id limit 1) p, ${approvedStore}
-      order by found.seq desc ${pageLimit(limit)}`.execute(db);
-    return toPage(rows, limit, (row) => row.seq);
-  }
-
-  const newest = sql`
-    select id, seq, words, price from ${shelf}
-    ${(storeId ?? categoryId) ? sql`` : sql`and seq > 0 /* products_newest */`}`;
-  if ((words ?? ids ?? minPrice ?? maxPrice) === undefined) return pageFrom(newest);
-
-  // A common word fills its page among the newest products, and a rare one has few entries in the
-  // index. The planner cannot tell which it was given, and either mistake reads the whole table.
-  for (const tried of ids ? [] : [FIRST_TRY, SECOND_TRY]) {
-    const page = await pageFrom(
-      sql`select id, seq from (${newest} order by seq desc limit ${sql.lit(tried)}) p where ${matches}`,
+  const search = { ...query, words, before: readCursor(query.cursor, productKey) };
+  const pageAmong = (products: RawBuilder<unknown>): Promise<Page<Product>> =>
+    pageFrom(
+      db,
+      sql`(select id, seq, words, price from ${products}) p where ${matches(search)}`,
+      search,
     );
+
+  if (ids) return pageAmong(sql`${shelf(search)} and id = any(${ids}::uuid[]) offset 0`);
+  if ((words ?? minPrice ?? maxPrice) === undefined) return pageFrom(db, shelf(search), search);
+
+  // What is common fills its page among the newest products, and what is rare has few entries in
+  // the index, which come in no order. The planner cannot tell which it was given, and either
+  // mistake reads the whole table. So the two ways take turns, each allowed more rows than before.
+  for (let { walked, found } = FIRST_TURN; ; walked *= TURN_GROWTH, found *= TURN_GROWTH) {
+    const page = await pageAmong(sql`${shelf(search)} order by seq desc limit ${sql.lit(walked)}`);
     if (page.nextCursor) return page;
-    const secondTryWouldFill = (page.items.length * SECOND_TRY) / tried > limit;
-    if (!secondTryWouldFill) break;
+    const answer = await askIndex(db, search, { walked, found });
+    if (answer === 'nothing older') return page;
+    if (answer !== 'too many') return answer;
   }
-  return pageFrom(
-    sql`select * from (select id, seq from ${shelf} and ${matches} offset 0) p order by seq desc`,
-  );
 }
