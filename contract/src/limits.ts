@@ -3,6 +3,8 @@ const MB = 1024 * 1024;
 export const limits = {
   pageSize: 20,
   maxPageSize: 100,
+  /** A page of settlements ends with the one that brings its orders to this many. */
+  settlementPageOrders: 3000,
   bodyBytes: MB,
   socketMessageBytes: 4096,
 

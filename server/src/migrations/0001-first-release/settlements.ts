@@ -6,6 +6,7 @@ create table settlements (
   payee_type text not null check (payee_type in ('vendor', 'partner')),
   period_start date not null,
   period_end date not null,
+  order_count integer not null,
   gross bigint not null,
   commission bigint not null,
   net bigint not null generated always as (gross - commission) stored,
@@ -45,7 +46,7 @@ create trigger record_payout before update on settlements
   for each row execute function record_payout();
 
 create trigger amounts_follow_deliveries before insert or update of id, payee_id, payee_type,
-    period_start, period_end, gross, commission, cash_collected on settlements
+    period_start, period_end, order_count, gross, commission, cash_collected on settlements
   when (not by_server())
   execute function refuse('A settlement adds up delivered orders. Only its status can be set');
 create trigger settlements_are_kept before delete or truncate on settlements

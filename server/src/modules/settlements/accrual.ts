@@ -13,10 +13,12 @@ async function addShare(work: Work, orderId: string, share: Share, at: string): 
   await sql`
     with settlement as (
       insert into settlements as s
-        (payee_id, payee_type, period_start, period_end, gross, commission, cash_collected)
-      select ${payeeId}, ${payeeType}, monday, monday + 6, ${gross}, ${commission}, ${cashCollected}
+        (payee_id, payee_type, period_start, period_end, order_count, gross, commission, cash_collected)
+      select ${payeeId}, ${payeeType}, monday, monday + 6, 1,
+        ${gross}, ${commission}, ${cashCollected}
       from (select ${mondayOf(localDay(work.settings, at))}) as week (monday)
       on conflict (payee_id, period_start) where status = 'pending' do update set
+        order_count = s.order_count + 1,
         gross = s.gross + excluded.gross,
         commission = s.commission + excluded.commission,
         cash_collected = s.cash_collected + excluded.cash_collected

@@ -1,10 +1,11 @@
-import type {
-  Earnings,
-  Page,
-  PageQuery,
-  Settlement,
-  SettlementDetail,
-  SettlementLine,
+import {
+  type Earnings,
+  limits,
+  type Page,
+  type PageQuery,
+  type Settlement,
+  type SettlementDetail,
+  type SettlementLine,
 } from '@marketplace/contract';
 import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
@@ -16,6 +17,7 @@ import { pageLimit, readCursor, toPage } from '../../platform/paging';
 
 const weekAndSeq = z.tuple([z.iso.date().regex(/^[12]/), z.int()]);
 
+/** Each settlement lists its orders, so a busy store's page ends early and its cursor goes on. */
 export async function listSettlements(
   db: Db,
   payeeId: string,
@@ -23,13 +25,16 @@ export async function listSettlements(
 ): Promise<Page<Settlement>> {
   const [week, seq] = readCursor(cursor, weekAndSeq) ?? ['infinity', 0];
   const { rows } = await sql<Settlement & { seq: number }>`
-    select s.*, (
-      select coalesce(json_agg(order_id order by delivered_at desc), '[]')
-      from settlement_lines where settlement_id = s.id) as order_ids
+    select s.*, case when sum(order_count) over newer - order_count < ${limits.settlementPageOrders}
+      then (
+        select coalesce(json_agg(order_id order by delivered_at desc), '[]')
+        from settlement_lines where settlement_id = s.id) end as order_ids
     from settlements s
     where payee_id = ${payeeId} and (period_start, seq) < (${week}::date, ${seq}::bigint)
+    window newer as (order by period_start desc, seq desc rows unbounded preceding)
     order by period_start desc, seq desc ${pageLimit(limit)}`.execute(db);
-  return toPage(rows, limit, (row) => [row.periodStart, row.seq]);
+  const fitting = rows.filter((row) => row.orderIds !== null).length;
+  return toPage(rows, Math.min(limit, fitting), (row) => [row.periodStart, row.seq]);
 }
 
 /** One statement, so the lines always add up to the totals beside them. */

@@ -50,6 +50,27 @@ test.each([
   expect(lines[0].net + lines[1].net).toBe(amounts.net);
 });
 
+test('a page ends once it lists 3,000 orders, and the next goes on from there', async () => {
+  const { vendor, deliver } = await business();
+  for (const day of ['05', '12', '12', '19', '26'])
+    await deliver(100, { at: `2026-01-${day}T20:00Z` });
+  const counts = `SELECT order_count FROM settlements WHERE payee_id = '${vendor.id}' ORDER BY seq`;
+  expect((await market.sql(counts)).map((row) => row.order_count)).toEqual([1, 2, 1, 1]);
+  const all = await settlementsOf(vendor);
+
+  await market.sql(`SELECT set_config('marketplace.by_server', 'on', true);
+    UPDATE settlements SET order_count = CASE period_start WHEN '2026-01-12' THEN 9000 ELSE 1500 END
+    WHERE payee_id = '${vendor.id}'`);
+  const pages = [];
+  let cursor;
+  do {
+    const page = await vendor.call('GET /settlements', { query: { cursor } });
+    pages.push(page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(pages).toEqual([all.slice(0, 2), [all[2]], [all[3]]]);
+});
+
 test('an order keeps the commission rate that it was placed at', async () => {
   const scene = await business();
   await market.sql(`UPDATE vendors SET commission_pct = 12.5 WHERE id = '${scene.vendor.id}'`);

@@ -57,6 +57,7 @@ export interface OrderTables {
     payeeType: 'vendor' | 'partner';
     periodStart: string;
     periodEnd: string;
+    orderCount: number;
     gross: number;
     commission: number;
     net: GeneratedAlways<number>;
