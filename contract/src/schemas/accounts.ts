@@ -21,6 +21,7 @@ export const user = z.object({
   status: z.enum(approvals).describe('Customers are always approved'),
   notificationsEnabled: z.boolean(),
   deletionRequested: z.boolean(),
+  mustChangePassword: z.boolean().describe('A one-time password will not sign in again'),
   createdAt: timestamp,
 });
 export type User = z.infer<typeof user>;

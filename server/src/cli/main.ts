@@ -54,10 +54,12 @@ program
 
 program
   .command('reset-password <email>')
-  .description('give a vendor a new password and end their sign-ins')
+  .description('give a vendor a one-time password and end their sign-ins')
   .action(async (email: string) => {
     const password = await (await tasks()).runTask('resetPassword', { email });
-    console.error('Their sign-ins have ended. Give them this password, and ask them to change it:');
+    console.error(
+      'Their sign-ins have ended. This password signs in once, so they must then change it:',
+    );
     console.log(password);
   });
 

@@ -13,6 +13,8 @@ create table users (
   phone phone_number,
   email text,
   password_hash text,
+  -- Set while the password is one that the operator gave: it signs in once, and is then used.
+  one_time_password text check (one_time_password in ('unused', 'used')),
   notifications_enabled boolean not null default true,
   deletion_requested_at timestamptz(3),
   erased_at timestamptz(3),

@@ -18,6 +18,7 @@ interface Credentials {
 interface Account {
   id: string;
   passwordHash: string | null;
+  oneTimePassword: 'unused' | 'used' | null;
 }
 
 /** Argon2id at the library's defaults. Keyboards differ in how they compose accented letters. */
@@ -28,7 +29,7 @@ export function hashPassword(password: string): Promise<string> {
 function vendorWithEmail(db: Db, email: string): Promise<Account | undefined> {
   return db
     .selectFrom('users')
-    .select(['id', 'passwordHash'])
+    .select(['id', 'passwordHash', 'oneTimePassword'])
     .where('role', '=', sql.lit('vendor'))
     .where('email', '=', email)
     .forNoKeyUpdate()
@@ -40,7 +41,7 @@ async function withPassword<Result>(
   context: Context,
   { email, password }: Credentials,
   refusal: Refusal,
-  run: (work: Work, vendorId: string) => Promise<Result>,
+  run: (work: Work, account: Account) => Promise<Result>,
 ): Promise<Result> {
   await spend(context.db, PASSWORD_GUESSES, email);
   const { passwordHash } = (await vendorWithEmail(context.db, email)) ?? {};
@@ -50,7 +51,7 @@ async function withPassword<Result>(
     const account = await vendorWithEmail(work.db, email);
     if (account?.passwordHash !== passwordHash) throw refusal;
     await forgive(work.db, email);
-    return run(work, account.id);
+    return run(work, account);
   });
 }
 
@@ -59,10 +60,15 @@ async function replacePassword(
   db: Db,
   id: string,
   password: string,
-  keptSessionId = '',
+  { keptSessionId = '', oneTime = false },
 ): Promise<void> {
   const passwordHash = await hashPassword(password);
-  await db.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
+  const oneTimePassword = oneTime ? 'unused' : null;
+  await db
+    .updateTable('users')
+    .set({ passwordHash, oneTimePassword })
+    .where('id', '=', id)
+    .execute();
   await sql`
     with ended as (
       delete from sessions where user_id = ${id} and token_hash <> decode(${keptSessionId}, 'hex')
@@ -74,7 +80,18 @@ async function replacePassword(
 
 export function signInWithPassword(context: Context, credentials: Credentials): Promise<SignedIn> {
   const refusal = new Refusal('wrong_password', 'The e-mail address or password is not right');
-  return withPassword(context, credentials, refusal, ({ db }, id) => signIn(db, id));
+  return withPassword(context, credentials, refusal, async ({ db }, { id, oneTimePassword }) => {
+    if (oneTimePassword === 'used') {
+      throw new Refusal(
+        'wrong_password',
+        'This one-time password has been used. Ask for a new one',
+      );
+    }
+    if (oneTimePassword) {
+      await db.updateTable('users').set({ oneTimePassword: 'used' }).where('id', '=', id).execute();
+    }
+    return signIn(db, id);
+  });
 }
 
 export async function changePassword(
@@ -89,18 +106,23 @@ export async function changePassword(
     context,
     { email: email ?? '', password: currentPassword },
     refusal,
-    ({ db }, id) => replacePassword(db, id, newPassword, caller.sessionId),
+    ({ db }, { id, oneTimePassword }) => {
+      if (oneTimePassword && newPassword.normalize('NFKC') === currentPassword.normalize('NFKC')) {
+        throw invalidField('newPassword', 'Choose a password of your own');
+      }
+      return replacePassword(db, id, newPassword, { keptSessionId: caller.sessionId });
+    },
   );
 }
 
-/** Gives the vendor a new random password, returns it, and ends their sign-ins. */
+/** Gives the vendor a random password that signs in once, returns it, and ends their sign-ins. */
 export function resetPassword(context: Context, typedEmail: string): Promise<string> {
   const email = typedEmail.trim().toLowerCase();
   return transact(context, async ({ db }) => {
     const account = await vendorWithEmail(db, email);
     if (!account) throw new Refusal('not_found', 'No vendor has this e-mail address');
     const password = randomBytes(10).toString('hex');
-    await replacePassword(db, account.id, password);
+    await replacePassword(db, account.id, password, { oneTime: true });
     await forgive(db, email);
     return password;
   });

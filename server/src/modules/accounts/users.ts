@@ -20,6 +20,7 @@ export function readUser(db: Db, id: string): Promise<User> {
       'u.createdAt',
       sql<Approval>`coalesce(v.status, p.status, 'approved')`.as('status'),
       sql<boolean>`u.deletion_requested_at is not null`.as('deletionRequested'),
+      sql<boolean>`u.one_time_password is not null`.as('mustChangePassword'),
     ])
     .where('u.id', '=', id)
     .executeTakeFirstOrThrow();

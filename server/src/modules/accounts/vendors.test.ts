@@ -130,6 +130,25 @@ describe('passwords', () => {
     expect((await login(vendor.email, password)).status).toBe(200);
     await expect(resetPassword(market.context, 'nobody@example.com')).rejects.toThrow('No vendor');
   });
+
+  test("a reset's password signs in once, and then only chooses the next", async () => {
+    const { email } = await market.vendor();
+    const currentPassword = await resetPassword(market.context, email);
+    const tries = await Promise.all([1, 2, 3].map(() => login(email, currentPassword)));
+    expect(tries.map(({ status }) => status).sort()).toEqual([200, 401, 401]);
+    const { token, user } = tries.find(({ status }) => status === 200).body;
+    expect(user.mustChangePassword).toBe(true);
+
+    const vendor = apiClient(market.url, token);
+    const changeTo = (newPassword: string) =>
+      vendor.attempt('POST /me/password', { body: { currentPassword, newPassword } });
+    expect((await changeTo(currentPassword)).body.fields).toHaveProperty('newPassword');
+    expect((await changeTo('a password of my own')).status).toBe(200);
+    expect((await vendor.call('GET /me')).mustChangePassword).toBe(false);
+    expect((await login(email, currentPassword)).status).toBe(401);
+    expect((await login(email, 'a password of my own')).status).toBe(200);
+    expect((await login(email, 'a password of my own')).status).toBe(200);
+  });
 });
 
 describe('the store', () => {

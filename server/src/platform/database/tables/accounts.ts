@@ -10,6 +10,7 @@ export interface AccountTables {
     phone: string | null;
     email: string | null;
     passwordHash: string | null;
+    oneTimePassword: 'unused' | 'used' | null;
     notificationsEnabled: Generated<boolean>;
     deletionRequestedAt: Instant | null;
     erasedAt: Instant | null;
