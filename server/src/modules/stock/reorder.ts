@@ -37,7 +37,8 @@ export async function listReorder(
         case when age >= ${minHistoryDays} then least(round(age), ${windowDays})
           else floor(age) end as days
       from products p left join sales on product_id = p.id,
-        lateral (select date_part('epoch', now() - created_at) / 86400) product (age)
+        lateral (select case when created_at < (select now() - make_interval(days => ${windowDays}))
+          then ${windowDays} else date_part('epoch', now() - created_at) / 86400 end) product (age)
       where vendor_id = ${vendorId} and active and not archived
     ), lines as (
       select id as product_id, name, sku, stock, days as history_days,
