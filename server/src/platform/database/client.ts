@@ -50,13 +50,18 @@ for (const [oid, arrayOid, parse] of PARSERS) {
 
 /** A pg client that prepares statements, reads our column types and survives a lost link. */
 export class MarketplaceClient extends pg.Client {
+  /** A statement has been sent and not yet answered. */
+  awaitsReply = false;
+
   constructor(config?: pg.ClientConfig) {
     super({ ...config, types });
     // Queries on a lost connection reject by themselves; an unheard event would end the process.
     this.on('error', () => {});
+    this.on('drain', () => (this.awaitsReply = false));
 
     const run = this.query.bind(this) as (...parts: unknown[]) => unknown;
     const runPrepared = (text: unknown, values: unknown, callback: unknown): unknown => {
+      this.awaitsReply = true;
       const count = Array.isArray(values) ? values.length : 0;
       return typeof text === 'string' && count > 0 && count <= MAX_PREPARED_PARAMETERS
         ? run({ text, name: statementName(text) }, values, callback)

@@ -2,11 +2,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { MarketplaceClient, SESSION_SETTINGS } from './client';
 import type { Engine } from './types';
+import { startWatchdog } from './watchdog';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 const RECONNECT_PAUSE_MS = 250;
 const OLDEST_VERSION = 15;
+/** If the network drops a connection, the database frees its locks in 25 seconds, not two hours. */
+const KEEP_ALIVE = `SET tcp_keepalives_idle = 10; SET tcp_keepalives_interval = 5;
+  SET tcp_keepalives_count = 3`;
 
 export async function openPostgres(connectionString: string): Promise<Engine> {
   const config: pg.ClientConfig = {
@@ -16,6 +20,7 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
     keepAliveInitialDelayMillis: 10_000,
     application_name: 'marketplace',
   };
+  const watchdog = startWatchdog(config);
   const pool = new pg.Pool({
     ...config,
     Client: MarketplaceClient,
@@ -23,12 +28,17 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
     pipeline: true,
     // A connection is worth keeping: it holds the prepared statements.
     idleTimeoutMillis: 600_000,
-    onConnect: (client) => client.query(SESSION_SETTINGS),
+    onConnect: (client) =>
+      Promise.all([
+        client.query(`${SESSION_SETTINGS}; ${KEEP_ALIVE}`),
+        watchdog.watch(client as MarketplaceClient),
+      ]),
   });
   // The pool drops a broken idle connection and opens another when needed.
   pool.on('error', () => {});
   await requireSupportedVersion(pool).catch(async (error: unknown) => {
     await pool.end();
+    watchdog.stop();
     throw error;
   });
 
@@ -41,6 +51,7 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
       client.on('notification', ({ payload }) => onMessage(payload ?? ''));
       try {
         await client.connect();
+        await watchdog.watch(client);
         await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
         if (closed) throw new Error('The database is closed.');
       } catch (error) {
@@ -75,6 +86,7 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
     async close() {
       closed = true;
       await Promise.all([pool.end(), ...[...listeners].map((client) => client.end())]);
+      watchdog.stop();
     },
   };
 }
