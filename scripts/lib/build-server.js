@@ -23,6 +23,7 @@ export function buildServer() {
       entryPoints: {
         marketplace: 'server/src/cli/main.ts',
         'sheet-reader': 'server/src/modules/imports/reader/sheet-reader.ts',
+        'photo-renderer': 'server/src/modules/photos/photo-renderer.ts',
       },
       outdir,
       bundle: true,

@@ -86,6 +86,19 @@ test('5 MB is accepted; a byte more, or too many pixels, is not', async () => {
   });
 });
 
+test('photos sent together, some of them bad, each get their own answer', async () => {
+  const vendor = await market.vendor();
+  const files = await Promise.all([11, 12, 13].map((side) => plain(side, side).png().toBuffer()));
+  const [bad, ...good] = await Promise.all(
+    [files[0]!.subarray(0, 40), ...files].map((file) => upload(vendor, file)),
+  );
+  expect(bad!.status).toBe(400);
+  const sizes = good.map(
+    async ({ body }) => (await sharp(await download(body.url)).metadata()).width,
+  );
+  expect(await Promise.all(sizes)).toEqual([11, 12, 13]);
+});
+
 test('a request with no photo in it says what to send', async () => {
   const vendor = await market.vendor();
   const refusal = { status: 400, body: { fields: { file: expect.any(String) } } };

@@ -1,63 +1,69 @@
+import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { limits } from '@marketplace/contract';
-import type Sharp from 'sharp';
 import { Refusal } from '../../platform/errors';
+import { forkProgram, oneAtATime } from '../../platform/own-process';
+import type { RenderAnswer, RenderRequest } from './photo-renderer';
 
 export interface Renditions {
   image: Buffer;
   thumbnail: Buffer;
 }
 
-const IMAGE_SIDE = 1280;
-const THUMBNAIL_SIDE = 480;
+const TIME_LIMIT_MS = 60_000;
+/** A product's photos come one after another, and starting a process takes as long as a photo. */
+const LINGER_MS = 5000;
 
-let loaded: Promise<typeof Sharp> | undefined;
+const inTurn = oneAtATime();
+let resting: ChildProcess | undefined;
+let dismissal: NodeJS.Timeout | undefined;
 
-/** On first use, because it would slow the server's start. */
-function loadSharp(): Promise<typeof Sharp> {
-  return (loaded ??= import('sharp').then(({ default: sharp }) => {
-    sharp.cache(false);
-    return sharp;
-  }));
+function startRenderer(): ChildProcess {
+  const renderer = forkProgram('photo-renderer', import.meta.url, { serialization: 'advanced' });
+  // It ends by itself once this process has gone, and does not keep it alive.
+  renderer.unref();
+  renderer.channel?.unref();
+  // The upload that is waiting hears of an error; an unheard one would end this process.
+  return renderer.on('error', () => {});
 }
 
-/** The picture as WebP, upright and within a square. Nothing of its metadata is carried over. */
-export async function shrinkPicture(picture: Buffer, side: number): Promise<Buffer> {
-  const sharp = await loadSharp();
-  // Phones write JPEGs with harmless warnings, which would otherwise count as failures.
-  return sharp(picture, { autoOrient: true, failOn: 'error' })
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-    .webp({ quality: 84, effort: 2 })
-    .toBuffer();
+async function askRenderer(request: RenderRequest): Promise<RenderAnswer> {
+  clearTimeout(dismissal);
+  const renderer = resting?.connected && !resting.killed ? resting : startRenderer();
+  const dismiss = (): boolean => renderer.kill('SIGKILL');
+  const deadline = setTimeout(dismiss, TIME_LIMIT_MS);
+  const asking = new AbortController();
+  try {
+    renderer.send(request);
+    const [answer] = await Promise.race([
+      once(renderer, 'message', asking),
+      once(renderer, 'exit', asking).then(([code, signal]) => {
+        throw new Error(`The photo renderer ended with ${signal ?? code}`);
+      }),
+    ]);
+    return answer as RenderAnswer;
+  } finally {
+    asking.abort();
+    clearTimeout(deadline);
+    resting = renderer;
+    dismissal = setTimeout(dismiss, LINGER_MS).unref();
+  }
 }
 
-// Checked before sharp sees the file, which would also open SVG, TIFF and more.
-const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
-
-function unreadable(): never {
-  throw new Refusal(
-    'unreadable_file',
-    'This is not a photo that we can read. Use JPEG, PNG or WebP',
-  );
-}
-
-async function renderChecked(file: Buffer): Promise<Renditions> {
-  const sharp = await loadSharp();
-  const { width, height } = await sharp(file, { limitInputPixels: false })
-    .metadata()
-    .catch(unreadable);
-  if (width * height > limits.photoPixels) {
+/**
+ * Judges an uploaded file by its content. Decoding can take hundreds of megabytes, which a process
+ * does not give back, so it is done in one that ends when the uploads do.
+ */
+export async function renderUpload(path: string): Promise<Renditions> {
+  const answer = await inTurn(() => askRenderer({ path, maxPixels: limits.photoPixels }));
+  if (answer === 'too many pixels') {
     throw new Refusal('too_large', `Use a photo of at most ${limits.photoPixels / 1e6} megapixels`);
   }
-  const image = await shrinkPicture(file, IMAGE_SIDE).catch(unreadable);
-  return { image, thumbnail: await shrinkPicture(image, THUMBNAIL_SIDE) };
-}
-
-let previous: Promise<unknown> = Promise.resolve();
-
-/** Judges an upload by its content. One is decoded at a time, which bounds the memory used. */
-export async function renderUpload(file: Buffer): Promise<Renditions> {
-  if (!JPEG_PNG_OR_WEBP.test(file.toString('hex', 0, 12))) unreadable();
-  const rendered = previous.then(() => renderChecked(file));
-  previous = rendered.catch(() => undefined);
-  return rendered;
+  if (answer === 'unreadable') {
+    throw new Refusal(
+      'unreadable_file',
+      'This is not a photo that we can read. Use JPEG, PNG or WebP',
+    );
+  }
+  return answer;
 }
