@@ -22,11 +22,19 @@ export interface Notice {
 /** What a silent `changed` hint says is worth fetching again. */
 export type Topic = 'account' | 'orders' | 'stock' | 'deliveries' | 'settlements';
 
+/** How many of an import's new and changed rows are written. None is saved until all are. */
+export interface ImportProgress {
+  importId: string;
+  done: number;
+  total: number;
+}
+
 export interface ServerEvents {
   status: (event: StatusEvent) => void;
   location: (event: LocationEvent) => void;
   notice: (notice: Notice) => void;
   changed: (event: { topics: Topic[] }) => void;
+  importing: (progress: ImportProgress) => void;
 }
 
 export type Acknowledge = (reply: { ok: boolean }) => void;

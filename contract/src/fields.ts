@@ -1,10 +1,6 @@
 import * as z from 'zod';
 import { limits } from './limits';
-
-// PostgreSQL can store neither NUL nor half of a surrogate pair.
-const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
-
-export const isStorable = (value: string): boolean => !UNSTORABLE.test(value);
+import { isStorable } from './storable';
 
 export const text = (max: number): z.ZodString =>
   z

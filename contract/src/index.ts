@@ -19,3 +19,4 @@ export * from './schemas/stock';
 export * from './schemas/system';
 export * from './schemas/vendor-products';
 export * from './stock-rules';
+export * from './storable';

@@ -11,7 +11,7 @@ export async function openSocket(site: { url: string }, token: unknown, options 
     ...options,
   });
   onTestFinished(() => void socket.close());
-  const heard = { status: [], location: [], notice: [], changed: [] };
+  const heard = { status: [], location: [], notice: [], changed: [], importing: [] };
   socket.onAny((name, payload) => heard[name].push(payload));
   await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
 

@@ -1,5 +1,11 @@
 import { EventEmitter } from 'node:events';
-import type { LocationEvent, Notice, StatusEvent, Topic } from '@marketplace/contract';
+import type {
+  ImportProgress,
+  LocationEvent,
+  Notice,
+  StatusEvent,
+  Topic,
+} from '@marketplace/contract';
 
 /** The NOTIFY channel on which the SQL function `announce` sends a LiveEvent as JSON. */
 export const EVENT_CHANNEL = 'marketplace_events';
@@ -8,6 +14,7 @@ export const EVENT_CHANNEL = 'marketplace_events';
 export type LiveEvent =
   | { type: 'notice'; userId: string; notice: Notice }
   | { type: 'changed'; userId: string; topics: Topic[] }
+  | { type: 'importing'; userId: string; progress: ImportProgress }
   | { type: 'status'; event: StatusEvent }
   | { type: 'location'; event: LocationEvent }
   | { type: 'leave'; userId: string; orderId: string }

@@ -1,10 +1,10 @@
-import { fields, limits, type Page } from '@marketplace/contract';
+import { isStorable, limits, type Page } from '@marketplace/contract';
 import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import { invalidField } from './errors';
 
 /** Text in a sort key, kept exactly as the database gave it. */
-export const cursorText = z.string().refine(fields.isStorable);
+export const cursorText = z.string().refine(isStorable);
 
 /** The sort key of the last row already sent, or undefined for the first page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {

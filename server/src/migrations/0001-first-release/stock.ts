@@ -38,9 +38,13 @@ create index stock_moves_by_order on stock_moves (order_id)
 create unique index stock_moves_undone_once on stock_moves (undoes_batch_id, product_id)
   where undoes_batch_id is not null;
 
--- Writing a move is the only way to change a product's figures, so the ledger always adds up.
+-- A move and its product's figures are written together, so the ledger always adds up.
 create function apply_stock_move() returns trigger language plpgsql as $$
 begin
+  -- From account_for_figures, whose product has the figures already.
+  if new.delta is not null and pg_trigger_depth() > 1 then
+    return new;
+  end if;
   if new.committed_delta <> 0 and new.order_id is null then
     raise exception 'Only an order can change the figure in orders';
   end if;
@@ -65,6 +69,47 @@ end $$;
 create trigger apply_move before insert on stock_moves
   for each row execute function apply_stock_move();
 
+-- Figures that no move wrote are refused, unless the transaction has named an import's batch. Then
+-- on hand may be saved with the rest of the product, which spares writing each row twice, and the
+-- move is made here. The depth is tested inside: a WHEN clause would be compiled for every move.
+create function account_for_figures() returns trigger language plpgsql as $$
+declare
+  batch uuid;
+  recorded integer;
+begin
+  if tg_op = 'UPDATE' then
+    if pg_trigger_depth() > 1 then
+      return null;
+    elsif exists (select id, vendor_id, committed from written
+        except select id, vendor_id, committed from replaced) then
+      raise exception '%', tg_argv[0];
+    end if;
+  elsif exists (select from written where committed <> 0) then
+    raise exception '%', tg_argv[0];
+  end if;
+  batch := nullif(current_setting('marketplace.import_batch', true), '');
+  execute format($moves$
+    insert into stock_moves (product_id, vendor_id, at, on_hand_delta, delta, on_hand_after,
+      committed_after, stock_after, sets_figure, kind, reason, actor, actor_id, batch_id)
+    select id, p.vendor_id, coalesce(p.stock_changed_at, now()),
+      p.on_hand - coalesce(was.on_hand, 0), p.stock - coalesce(was.stock, 0), p.on_hand,
+      p.committed, p.stock, true, 'import', 'manual', 'vendor', p.vendor_id, $1
+    from written p left join %s was using (id)
+    where p.on_hand <> coalesce(was.on_hand, 0)$moves$,
+    case tg_op when 'UPDATE' then 'replaced' else '(table written limit 0)' end) using batch;
+  get diagnostics recorded = row_count;
+  if recorded > 0 and batch is null then
+    raise exception '%', tg_argv[0];
+  end if;
+  return null;
+end $$;
+create trigger figures_follow_moves after update on products
+  referencing old table as replaced new table as written execute function account_for_figures(
+    'Stock changes only through a stock move, and stays with its store');
+create trigger figures_start_at_zero after insert on products
+  referencing new table as written execute function account_for_figures(
+    'A product starts with no stock. Add it with a stock move');
+
 -- The one exception is the note, which goes when its store's owner is erased.
 create function keep_stock_move() returns trigger language plpgsql as $$
 begin
@@ -78,12 +123,4 @@ create trigger keep_move before update on stock_moves
   for each row execute function keep_stock_move();
 create trigger keep_moves before delete or truncate on stock_moves
   execute function keep_stock_move();
-
-create trigger figures_follow_moves before update of on_hand, committed, vendor_id on products
-  when (pg_trigger_depth() = 0)
-  execute function refuse('Stock changes only through a stock move, and stays with its store');
-
-create trigger figures_start_at_zero after insert on products
-  for each row when (new.on_hand <> 0 or new.committed <> 0)
-  execute function refuse('A product starts with no stock. Add it with a stock move');
 `;

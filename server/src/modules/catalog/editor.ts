@@ -33,6 +33,11 @@ async function checkCodesAreFree(
   }
 }
 
+function afterSaving(work: Work, vendorId: string, id: string): Promise<VendorProduct> {
+  work.emit({ type: 'changed', userId: vendorId, topics: ['stock'] });
+  return findOwnProduct(work.db, vendorId, id);
+}
+
 export async function addProduct(
   work: Work,
   vendorId: string,
@@ -46,7 +51,7 @@ export async function addProduct(
       { productId, kind: 'opening', onHandDelta: stock, setsFigure: true },
     ]);
   }
-  return findOwnProduct(work.db, vendorId, productId);
+  return afterSaving(work, vendorId, productId);
 }
 
 export async function editProduct(
@@ -58,5 +63,5 @@ export async function editProduct(
   await checkOwnPhotos(work.db, vendorId, 'photos', changes.photos ?? []);
   await checkCodesAreFree(work, vendorId, changes, id);
   await updateProducts(work, vendorId, [{ ...changes, id }]);
-  return findOwnProduct(work.db, vendorId, id);
+  return afterSaving(work, vendorId, id);
 }

@@ -1,3 +1,9 @@
 export { listOwnProducts } from './own-products';
-export { insertProducts, nameKey, updateProducts } from './product-writes';
+export {
+  insertProducts,
+  nameKey,
+  type ProductToAdd,
+  type ProductToChange,
+  updateProducts,
+} from './product-writes';
 export { mountCatalog } from './routes';

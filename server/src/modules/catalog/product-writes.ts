@@ -1,20 +1,20 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   barcodeKey,
   fold,
   type NewProduct,
   type ProductChanges,
   skuKey,
-  type VendorProduct,
 } from '@marketplace/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { type QueryResult, type RawBuilder, sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { invalidField, notFound, Refusal, violates } from '../../platform/errors';
 import type { Work } from '../../platform/work';
-import { ownColumns } from './own-products';
 import { searchVector } from './search-words';
 
-type Details = Required<ProductChanges> & { id: string };
+/** The database accepts `onHand` only inside the stock module's `importBatch`. */
+type Imported = { onHand?: number };
+export type ProductToAdd = Omit<NewProduct, 'stock'> & Imported;
+export type ProductToChange = ProductChanges & Imported & { id: string };
 
 const DEFAULTS = {
   description: '',
@@ -27,15 +27,11 @@ const DEFAULTS = {
   sku: null,
   barcode: null,
   cost: null,
+  onHand: 0,
 };
 
-/** The embedded database blocks the server while a statement runs, so large saves go in pieces. */
-const ROWS_AT_ONCE = 1000;
-
-const COLUMNS = `category_id, name, description, price, compare_at, low_stock_threshold, photos,
-  tags, active, archived, sku, barcode, cost, name_key, sku_key, barcode_key, words`;
-const columns = sql.raw(COLUMNS);
-const lineColumns = sql.raw(COLUMNS.replace(/\w+/g, 'line.$&'));
+const columns = sql`category_id, name, description, price, compare_at, low_stock_threshold, photos,
+  tags, active, archived, sku, barcode, cost, name_key, sku_key, barcode_key, words, on_hand`;
 
 function withChanges<Base extends object>(base: Base, changes: object): Base {
   const merged = { ...base } as Record<string, unknown>;
@@ -49,7 +45,8 @@ export function nameKey(name: string): string {
   return [...fold(name)].slice(0, 200).join('');
 }
 
-function toRow(product: Details): object {
+/** Only the columns that these fields decide: JSON leaves out what is undefined. */
+function toRow(product: ProductToChange): object {
   const { id, name, description, price, photos, tags, active, archived, sku, barcode } = product;
   return {
     id,
@@ -63,13 +60,14 @@ function toRow(product: Details): object {
     sku,
     barcode,
     cost: product.cost,
+    on_hand: product.onHand,
     category_id: product.categoryId,
     compare_at: product.compareAt,
     low_stock_threshold: product.lowStockThreshold,
-    name_key: nameKey(name),
+    name_key: name && nameKey(name),
     sku_key: sku && skuKey(sku),
     barcode_key: barcode && barcodeKey(barcode),
-    words: searchVector(name, tags),
+    words: name && tags && searchVector(name, tags),
   };
 }
 
@@ -87,69 +85,55 @@ export function codeTaken(field: 'sku' | 'barcode', holder: string, productId?: 
   return new Refusal('taken', message, { productId, fields: { [field]: message } });
 }
 
-async function save(
-  work: Work,
-  vendorId: string,
-  products: Details[],
-  statement: (lines: RawBuilder<unknown>) => RawBuilder<unknown>,
-): Promise<void> {
-  async function pieceFrom(start: number): Promise<string> {
-    await nextTurn();
-    return JSON.stringify(products.slice(start, start + ROWS_AT_ONCE).map(toRow));
-  }
-  // The next piece is made ready while the database writes this one.
-  let json = await pieceFrom(0);
-  for (let start = 0; start < products.length; start += ROWS_AT_ONCE) {
-    [json] = await Promise.all([
-      pieceFrom(start + ROWS_AT_ONCE),
-      statement(sql`jsonb_populate_recordset(null::products, ${json}) line`).execute(work.db),
-    ]).catch((error: unknown) => Promise.reject(explain(error)));
-  }
-  work.emit({ type: 'changed', userId: vendorId, topics: ['stock'] });
+function save(work: Work, statement: RawBuilder<unknown>): Promise<QueryResult<unknown>> {
+  return statement.execute(work.db).catch((error: unknown) => Promise.reject(explain(error)));
 }
 
-/** Adds products with no stock, and returns their ids in the same order. */
+/** Returns their ids in the same order. */
 export async function insertProducts(
   work: Work,
   vendorId: string,
-  products: Omit<NewProduct, 'stock'>[],
+  products: ProductToAdd[],
 ): Promise<string[]> {
-  const full = products.map(({ name, categoryId, price, ...optional }) =>
-    withChanges<Details>({ ...DEFAULTS, id: newId(), name, categoryId, price }, optional),
-  );
+  const full = products.map((product) => withChanges({ ...DEFAULTS, id: newId() }, product));
   await save(
     work,
-    vendorId,
-    full,
-    (lines) => sql`
-      insert into products (id, vendor_id, ${columns})
-      select id, ${vendorId}, ${columns} from ${lines}`,
+    sql`
+      insert into products (id, vendor_id, ${columns}, stock_changed_at)
+      select id, ${vendorId}, ${columns}, case when on_hand > 0 then clock_timestamp() end
+      from jsonb_populate_recordset(null::products, ${JSON.stringify(full.map(toRow))})`,
   );
   return full.map((product) => product.id);
 }
 
-/** Changes only the fields given, and never stock. */
+/** Search words come from the name and the tags together, so a change of one needs the other. */
+async function withNameAndTags(work: Work, changes: ProductToChange[]): Promise<ProductToChange[]> {
+  const ids = changes.flatMap(({ id, name, tags }) => (!name === !tags ? [] : [id]));
+  if (ids.length === 0) return changes;
+  const { rows } = await sql<ProductToChange>`
+    select id, name, tags from products where id = any(${ids}::uuid[])
+    order by id for no key update`.execute(work.db);
+  const current = new Map(rows.map((product) => [product.id, product]));
+  return changes.map((change) => withChanges(current.get(change.id) ?? change, change));
+}
+
+/** Changes only the fields given. A caller with several products has locked them first. */
 export async function updateProducts(
   work: Work,
   vendorId: string,
-  changes: (ProductChanges & { id: string })[],
+  changes: ProductToChange[],
 ): Promise<void> {
-  const { rows } = await sql<VendorProduct>`
-    select ${ownColumns} from products
-    where vendor_id = ${vendorId} and id = any(${changes.map((change) => change.id)}::uuid[])
-    order by id for no key update`.execute(work.db);
-  const current = new Map(rows.map((product) => [product.id, product]));
-  const full = changes.map((change) => {
-    const product = current.get(change.id);
-    if (!product) throw notFound('product');
-    return withChanges(product, change);
-  });
-  await save(
+  const full = await withNameAndTags(work, changes);
+  const byId = JSON.stringify(Object.fromEntries(full.map((change) => [change.id, toRow(change)])));
+  // "is true" keeps the planner off the store's indexes, which would read all of its products.
+  const { numAffectedRows } = await save(
     work,
-    vendorId,
-    full,
-    (lines) => sql`
-      update products set (${columns}, updated_at) = (${lineColumns}, now())
-      from ${lines} where products.id = line.id`,
+    sql`
+      update products set (${columns}, stock_changed_at, updated_at) = (
+        select ${columns}, greatest(stock_changed_at,
+          case when on_hand <> products.on_hand then clock_timestamp() end), now()
+        from jsonb_populate_record(products, ${byId}::jsonb -> products.id::text))
+      where id = any(${full.map(({ id }) => id)}::uuid[]) and (vendor_id = ${vendorId}) is true`,
   );
+  if (Number(numAffectedRows) !== changes.length) throw notFound('product');
 }

@@ -1,106 +1,129 @@
-import type { ImportResult, ImportRow, NewProduct } from '@marketplace/contract';
+import type { ImportProgress, ImportResult, ImportRow } from '@marketplace/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database';
 import { Refusal } from '../../platform/errors';
 import type { Work } from '../../platform/work';
-import { insertProducts, updateProducts } from '../catalog';
-import { lockProducts, type NewMove, writeBatch } from '../stock';
+import {
+  insertProducts,
+  type ProductToAdd,
+  type ProductToChange,
+  updateProducts,
+} from '../catalog';
+import { importBatch, lockProducts } from '../stock';
+import { type Identity, identityOf } from './identity';
 import { loadKnownProducts } from './known-products';
 import { Matcher } from './matching';
-import { inPieces, PIECE_SIZE } from './pieces';
-import { countRows } from './plan';
-import { pageOfRows } from './previews';
+import { inPieces } from './pieces';
+import { numbersByStatus, storedRows } from './stored-rows';
 
 type ChangedRow = ImportRow & { productId: string };
 
-async function allRows(db: Db, importId: string): Promise<ImportRow[]> {
-  const rows: ImportRow[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await pageOfRows(db, importId, { limit: PIECE_SIZE, cursor });
-    rows.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return rows;
-}
-
-function outOfDate({ row }: ImportRow, what: string): Refusal {
-  const message = `Row ${row}: ${what} after this preview. Nothing was imported. Check the file again`;
-  return new Refusal('conflict', message);
+async function identitiesOf(db: Db, importId: string, numbers: number[]): Promise<Identity[]> {
+  const identities: Identity[] = [];
+  for await (const rows of storedRows(db, importId, numbers)) {
+    for (const { row, productId, after } of rows) {
+      identities.push(identityOf({ row, id: productId ?? undefined, values: after }));
+    }
+  }
+  return identities;
 }
 
 /** Refuses a preview that would now add a product twice, or take another product's code. */
-async function checkStillTrue(db: Db, vendorId: string, rows: ImportRow[]): Promise<void> {
-  const writing = rows.filter(
-    ({ status, after }) => status === 'new' || after.sku || after.barcode,
-  );
-  const identities = writing.map((entry) => ({
-    entry,
-    row: entry.row,
-    id: entry.productId ?? undefined,
-    values: entry.after,
-  }));
-  const matcher = new Matcher(await loadKnownProducts(db, vendorId, identities), identities);
-  for await (const piece of inPieces(identities)) {
+async function checkStillTrue(db: Db, vendorId: string, identities: Identity[]): Promise<void> {
+  const claims = identities.filter(({ id, sku, barcode }) => !id || sku || barcode);
+  const matcher = new Matcher(await loadKnownProducts(db, vendorId, claims), claims);
+  for await (const piece of inPieces(claims)) {
     for (const identity of piece) {
       const { product, reason } = matcher.match(identity);
-      if (reason || product?.id !== identity.id) {
-        throw outOfDate(identity.entry, 'a product with its name, SKU or barcode was saved');
-      }
+      if (!reason && product?.id === identity.id) continue;
+      throw new Refusal(
+        'conflict',
+        `Row ${identity.row}: a product with its name, SKU or barcode was saved after this preview. Nothing was imported. Check the file again`,
+      );
     }
   }
 }
 
-const setStock = (productId: string, onHandDelta: number): NewMove => ({
-  productId,
-  onHandDelta,
-  kind: 'import',
-  setsFigure: true,
-});
-
-async function addProducts(work: Work, vendorId: string, rows: ImportRow[]): Promise<NewMove[]> {
-  const products = rows.map(({ after }) => after as Omit<NewProduct, 'stock'>);
-  const ids = await insertProducts(work, vendorId, products);
-  return ids.flatMap((id, index) => {
-    const onHand = rows[index]?.after.onHand;
-    return onHand ? [setStock(id, onHand)] : [];
-  });
+/** The rows that change a product, in the order in which every writer locks products. */
+function inLockOrder(identities: Identity[]): number[] {
+  return identities
+    .filter((identity): identity is Identity & { id: string } => identity.id !== undefined)
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .map(({ row }) => row);
 }
 
-/** A row that turns out to have nothing left to write is marked as skipped. */
+/** Notes in the result each product that keeps its stock, and a row with nothing else to write. */
 async function changeProducts(
   work: Work,
   vendorId: string,
   rows: ChangedRow[],
-): Promise<{ moves: NewMove[]; keptStock: ImportResult['keptStock'] }> {
+  { counts, keptStock }: Omit<ImportResult, 'batchId'>,
+): Promise<void> {
   const locked = await lockProducts(
     work,
     vendorId,
     rows.map(({ productId }) => productId),
   );
-  const moves: NewMove[] = [];
-  const keptStock: ImportResult['keptStock'] = [];
-  const changes = rows.flatMap((entry) => {
-    const { row, productId, before } = entry;
-    const { onHand: inFile, ...details } = entry.after;
+  const changes = rows.flatMap(({ row, productId, before, after }): ProductToChange[] => {
     const { name, onHand } = locked(productId);
-    const hasDetails = Object.keys(details).length > 0;
-    if (inFile !== undefined && onHand === before.onHand) {
-      moves.push(setStock(productId, inFile - onHand));
-    } else if (inFile !== undefined) {
-      keptStock.push({ row, productId, name, onHand, inFile });
-      if (!hasDetails) entry.status = 'skipped';
-    }
-    return hasDetails ? [{ id: productId, ...details }] : [];
+    if (after.onHand === undefined || onHand === before.onHand)
+      return [{ ...after, id: productId }];
+    const { onHand: inFile, ...details } = after;
+    keptStock.push({ row, productId, name, onHand, inFile });
+    if (Object.keys(details).length > 0) return [{ ...details, id: productId }];
+    counts.changed -= 1;
+    counts.skipped += 1;
+    return [];
   });
-  if (changes.length > 0) await updateProducts(work, vendorId, changes);
-  return { moves, keptStock };
+  await updateProducts(work, vendorId, changes);
+}
+
+async function writeRows(
+  work: Work,
+  vendorId: string,
+  importId: string,
+  report: (progress: ImportProgress) => void,
+): Promise<ImportResult> {
+  const { db } = work;
+  const { new: added, changed, unchanged, skipped } = await numbersByStatus(db, importId);
+  const writing = [...added, ...changed].sort((a, b) => a - b);
+  const identities = await identitiesOf(db, importId, writing);
+  await checkStillTrue(db, vendorId, identities);
+
+  const counts = {
+    new: added.length,
+    changed: changed.length,
+    unchanged: unchanged.length,
+    skipped: skipped.length,
+  };
+  const keptStock: ImportResult['keptStock'] = [];
+  let done = 0;
+  const advance = (rows: ImportRow[]): void =>
+    report({ importId, done: (done += rows.length), total: writing.length });
+
+  const batchId = await importBatch(work, async () => {
+    // New products first: nobody can order them yet, so the others stay locked for less time.
+    for await (const rows of storedRows(db, importId, added)) {
+      await insertProducts(
+        work,
+        vendorId,
+        rows.map(({ after }) => after as ProductToAdd),
+      );
+      advance(rows);
+    }
+    for await (const rows of storedRows(db, importId, inLockOrder(identities))) {
+      await changeProducts(work, vendorId, rows as ChangedRow[], { counts, keptStock });
+      advance(rows);
+    }
+  });
+  return { counts, batchId, keptStock: keptStock.sort((a, b) => a.row - b.row) };
 }
 
 export async function applyImport(
   work: Work,
   vendorId: string,
   importId: string,
+  report: (progress: ImportProgress) => void,
 ): Promise<ImportResult> {
   const { db } = work;
   // One import at a time for a store, so two previews of one file cannot both add its products.
@@ -116,21 +139,12 @@ export async function applyImport(
     );
   if (earlier) return earlier;
 
-  const rows = await allRows(db, importId);
-  await checkStillTrue(db, vendorId, rows);
-  // New products first: nobody can order them yet, so the others stay locked for less time.
-  const added = rows.filter(({ status }) => status === 'new');
-  const opening = await addProducts(work, vendorId, added);
-  const changed = rows.filter((row): row is ChangedRow => row.status === 'changed');
-  const { moves, keptStock } = await changeProducts(work, vendorId, changed);
-  const allMoves = [...opening, ...moves];
-  const batch = allMoves.length > 0 ? await writeBatch(work, vendorId, allMoves) : undefined;
-
-  const result = { counts: countRows(rows), batchId: batch?.batchId ?? null, keptStock };
+  const result = await writeRows(work, vendorId, importId, report);
   await db
     .updateTable('imports')
     .set({ appliedAt: sql`now()`, result: JSON.stringify(result) })
     .where('id', '=', importId)
     .execute();
+  work.emit({ type: 'changed', userId: vendorId, topics: ['stock'] });
   return result;
 }

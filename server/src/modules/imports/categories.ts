@@ -41,8 +41,8 @@ export async function loadCategories(db: Db, defaultId?: string): Promise<Catego
 }
 
 /** Names the categories that new products will not keep. */
-export function categoryWarnings(written: string[], categories: Categories): string[] {
-  const unknown = [...new Set(written)].filter((name) => !categories.find(name));
+export function categoryWarnings(written: Set<string>, categories: Categories): string[] {
+  const unknown = [...written].filter((name) => !categories.find(name));
   if (unknown.length === 0) return [];
   const named = unknown.slice(0, MOST_NAMED).map((name) => `"${excerpt(name)}"`);
   const more = unknown.length > MOST_NAMED ? ` and ${unknown.length - MOST_NAMED} more` : '';

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-export const PIECE_SIZE = 1000;
+/** Rows in memory at once. The embedded database also blocks the server while it writes them. */
+export const PIECE_SIZE = 500;
 
 /** Gives a long list a piece at a time, and lets other requests run between the pieces. */
 export async function* inPieces<Item>(items: Item[]): AsyncGenerator<Item[]> {

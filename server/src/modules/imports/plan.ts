@@ -1,15 +1,22 @@
 import {
   barcodeKey,
-  type ImportCounts,
   type ImportRow,
   type ImportValues,
   limits,
   skuKey,
 } from '@marketplace/contract';
+import type { Db } from '../../platform/database';
+import { notFound } from '../../platform/errors';
 import type { Categories } from './categories';
-import type { KnownProduct, KnownProducts } from './known-products';
-import { Matcher, textKey } from './matching';
-import { inPieces } from './pieces';
+import { type Identity, identityOf } from './identity';
+import {
+  type KnownProduct,
+  type KnownProducts,
+  loadDetails,
+  loadKnownProducts,
+  type ProductDetails,
+} from './known-products';
+import { type Match, Matcher, textKey } from './matching';
 import type { SheetRow } from './reader/rows';
 import { joinTags, splitTags } from './tags';
 
@@ -30,13 +37,22 @@ function fitTags(after: ImportValues, notes: string[]): void {
   after.tags = fitting;
 }
 
-function planNew(row: SheetRow, known: KnownProducts, categories: Categories): Outcome {
-  const { name, price, onHand } = row.values;
-  if (!name || !price) {
-    const missing = name ? 'a price' : 'a name';
-    const reason = `It matches none of your products, and a new one needs ${missing}`;
-    return { status: 'skipped', reason };
+/** Why a row that is readable, and plainly this product or a new one, is skipped all the same. */
+function obstacle(
+  { id, values: { name, price } }: SheetRow,
+  product?: KnownProduct,
+): string | undefined {
+  if (!product) {
+    if (name && price) return undefined;
+    return `It matches none of your products, and a new one needs ${name ? 'a price' : 'a name'}`;
   }
+  // An old export or a list of quantities must not put a deleted product back on sale.
+  const staysDeleted = product.archived && (id === product.id || !name || !price);
+  return staysDeleted ? `You deleted ${product.name}. Bring it back first` : undefined;
+}
+
+function planNew(row: SheetRow, known: KnownProducts, categories: Categories): Outcome {
+  const { name, onHand } = row.values;
   const notes = [...row.notes];
   if (onHand === undefined) notes.push('No stock figure, so it starts at 0');
   const category = row.category ? categories.find(row.category) : undefined;
@@ -55,7 +71,7 @@ function planNew(row: SheetRow, known: KnownProducts, categories: Categories): O
 }
 
 /** An exported figure that was left alone, or was edited but is out of date, is not written. */
-function wantedStock(row: SheetRow, product: KnownProduct, notes: string[]): number | undefined {
+function wantedStock(row: SheetRow, product: ProductDetails, notes: string[]): number | undefined {
   const { onHand } = row.values;
   const exported = row.exportedOnHand;
   if (exported === undefined || onHand === undefined || onHand === product.onHand) return onHand;
@@ -68,14 +84,18 @@ function wantedStock(row: SheetRow, product: KnownProduct, notes: string[]): num
 }
 
 /** An unknown category never undoes the seller's sorting: it moves only what is still in Other. */
-function wantedCategory(row: SheetRow, product: KnownProduct, all: Categories): string | undefined {
+function wantedCategory(
+  row: SheetRow,
+  product: ProductDetails,
+  all: Categories,
+): string | undefined {
   if (!row.category) return undefined;
   return (
     all.find(row.category) ?? (product.categoryId === all.other.id ? all.fallback : undefined)
   )?.id;
 }
 
-function planChange(row: SheetRow, product: KnownProduct, categories: Categories): Outcome {
+function planChange(row: SheetRow, product: ProductDetails, categories: Categories): Outcome {
   const notes = [...row.notes];
   const wanted: ImportValues = {
     ...row.values,
@@ -83,10 +103,6 @@ function planChange(row: SheetRow, product: KnownProduct, categories: Categories
     categoryId: wantedCategory(row, product, categories),
   };
   if (product.archived) {
-    // An old export or a list of quantities must not put a deleted product back on sale.
-    if (row.id === product.id || !wanted.name || !wanted.price) {
-      return { status: 'skipped', reason: `You deleted ${product.name}. Bring it back first` };
-    }
     wanted.archived = false;
     notes.push('You had deleted this product. Importing it brings it back');
   }
@@ -102,43 +118,48 @@ function planChange(row: SheetRow, product: KnownProduct, categories: Categories
   return { status, before: pick(product), after: pick(wanted), notes };
 }
 
-/** What applying each row would do. */
-export async function planRows(
-  rows: SheetRow[],
-  known: KnownProducts,
+/** Gives a way to say what applying each row would do, for a file's pieces in their order. */
+export async function startPlan(
+  db: Db,
+  vendorId: string,
+  identities: Identity[],
   categories: Categories,
-): Promise<ImportRow[]> {
-  const matcher = new Matcher(
-    known,
-    rows.filter((row) => !row.reason),
-  );
-  const planned: ImportRow[] = [];
-  for await (const piece of inPieces(rows)) {
-    for (const row of piece) {
-      const { product, reason } = row.reason ? { reason: row.reason } : matcher.match(row);
-      let outcome: Outcome = { status: 'skipped', reason };
-      if (!reason) {
-        outcome = product ? planChange(row, product, categories) : planNew(row, known, categories);
-      }
-      if (outcome.status !== 'skipped') matcher.take(row, product);
-      planned.push({
-        row: row.row,
-        name: row.values.name ?? product?.name ?? null,
-        sku: row.values.sku ?? product?.sku ?? null,
-        productId: product?.id ?? null,
-        before: {},
-        after: {},
-        notes: [],
-        reason: null,
-        ...outcome,
-      });
-    }
-  }
-  return planned;
-}
+): Promise<(rows: SheetRow[]) => Promise<ImportRow[]>> {
+  const known = await loadKnownProducts(db, vendorId, identities);
+  const matcher = new Matcher(known, identities);
 
-export function countRows(rows: Pick<ImportRow, 'status'>[]): ImportCounts {
-  const counts = { new: 0, changed: 0, unchanged: 0, skipped: 0 };
-  for (const { status } of rows) counts[status] += 1;
-  return counts;
+  function settle(row: SheetRow): Match {
+    if (row.reason) return { reason: row.reason };
+    const identity = identityOf(row);
+    const { product, reason = obstacle(row, product) } = matcher.match(identity);
+    if (!reason) matcher.take(identity, product);
+    return { product, reason };
+  }
+
+  return async (rows) => {
+    const matches = rows.map((row) => ({ row, ...settle(row) }));
+    const details = await loadDetails(
+      db,
+      matches.flatMap(({ product }) => product?.id ?? []),
+    );
+
+    function outcomeOf(row: SheetRow, product?: KnownProduct): Outcome {
+      if (!product) return planNew(row, known, categories);
+      const current = details.get(product.id);
+      if (!current) throw notFound('product');
+      return planChange(row, current, categories);
+    }
+
+    return matches.map(({ row, product, reason }) => ({
+      row: row.row,
+      name: row.values.name ?? product?.name ?? null,
+      sku: row.values.sku ?? product?.sku ?? null,
+      productId: product?.id ?? null,
+      before: {},
+      after: {},
+      notes: [],
+      reason: reason ?? null,
+      ...(reason ? { status: 'skipped' } : outcomeOf(row, product)),
+    }));
+  };
 }

@@ -9,44 +9,25 @@ import {
 } from '@marketplace/contract';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database';
-import { when } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
-import { pageLimit, readCursor, toPage } from '../../platform/paging';
 import { categoryWarnings, loadCategories } from './categories';
-import { loadKnownProducts } from './known-products';
-import { inPieces } from './pieces';
-import { countRows, planRows } from './plan';
+import { startPlan } from './plan';
 import { readApart } from './reader/read-apart';
+import { pageOfRows, rowsAsText, storeRows } from './stored-rows';
 
 /** Each correction of a column makes a new preview, so a store keeps only its latest few. */
 const PREVIEWS_KEPT = 10;
 
-/** Piece by piece with no transaction: nobody knows the id until the last piece is in. */
-async function savePreview(
-  db: Db,
-  vendorId: string,
-  fileHash: Buffer,
-  rows: ImportRow[],
-): Promise<string> {
-  const id = newId();
-  await db.insertInto('imports').values({ id, vendorId, fileHash }).execute();
-  for await (const piece of inPieces(rows)) {
-    await sql`
-      insert into import_rows (import_id, number, status, noted, entry)
-      select ${id}, * from rows from (
-        unnest(${piece.map(({ row }) => row)}::int[]),
-        unnest(${piece.map(({ status }) => status)}::text[]),
-        unnest(${piece.map(({ notes }) => notes.length > 0)}::boolean[]),
-        json_array_elements(${JSON.stringify(piece)}))`.execute(db);
-  }
+/** A preview whose rows are in the database, and only their numbers here. */
+type StoredPreview = Omit<ImportPreview, 'rows'> & { rows: number[] };
+
+async function dropOldPreviews(db: Db, vendorId: string): Promise<void> {
   await sql`
     delete from imports where applied_at is null and id in (
       select id from imports where vendor_id = ${vendorId} and applied_at is null
       order by id desc offset ${PREVIEWS_KEPT})`.execute(db);
-  return id;
 }
 
 async function lastApplied(db: Db, vendorId: string, fileHash: Buffer): Promise<string | null> {
@@ -56,45 +37,55 @@ async function lastApplied(db: Db, vendorId: string, fileHash: Buffer): Promise<
   return rows[0]?.at ?? null;
 }
 
+/** Saved piece by piece with no transaction: nobody knows the id until the last piece is in. */
 export async function previewImport(
   { db, settings }: Context,
   vendorId: string,
   bytes: Buffer,
   options: ImportOptions,
-): Promise<ImportPreview> {
+): Promise<StoredPreview> {
   const categories = await loadCategories(db, options.categoryId);
-  const sheet = await readApart({ bytes, options, currency: settings.currency });
-  const readable = sheet.rows.filter((row) => !row.reason);
-  const known = await loadKnownProducts(db, vendorId, readable);
-  const rows = await planRows(sheet.rows, known, categories);
+  const id = newId();
   const fileHash = createHash('sha256').update(bytes).digest();
-  const newCategories = sheet.rows.flatMap(({ category }, index) =>
-    category && rows[index]?.status === 'new' ? [category] : [],
-  );
-  return {
-    ...sheet,
-    warnings: [...sheet.warnings, ...categoryWarnings(newCategories, categories)],
-    id: await savePreview(db, vendorId, fileHash, rows),
-    counts: countRows(rows),
-    notedRows: rows.filter(({ notes }) => notes.length > 0).length,
-    appliedBefore: await lastApplied(db, vendorId, fileHash),
-    rows: rows.slice(0, options.rows),
-  };
+  const request = { bytes, options, currency: settings.currency };
+
+  const preview = await readApart(request, async ({ facts, identities }, pieces) => {
+    const plan = await startPlan(db, vendorId, identities, categories);
+    await db.insertInto('imports').values({ id, vendorId, fileHash }).execute();
+    const counts = { new: 0, changed: 0, unchanged: 0, skipped: 0 };
+    const newCategories = new Set<string>();
+    const rows: number[] = [];
+    let notedRows = 0;
+    for await (const piece of pieces) {
+      const planned = await plan(piece);
+      await storeRows(db, id, planned);
+      planned.forEach(({ row, status, notes }, index) => {
+        const category = piece[index]?.category;
+        if (category && status === 'new') newCategories.add(category);
+        if (notes.length > 0) notedRows += 1;
+        if (rows.length < options.rows) rows.push(row);
+        counts[status] += 1;
+      });
+    }
+    const warnings = [...facts.warnings, ...categoryWarnings(newCategories, categories)];
+    return { ...facts, warnings, counts, notedRows, rows };
+  });
+  await dropOldPreviews(db, vendorId);
+  return { id, appliedBefore: await lastApplied(db, vendorId, fileHash), ...preview };
 }
 
-export async function pageOfRows(
+/** An ImportPreview as JSON, in parts: all of its rows together can be many times the file. */
+export async function* previewJson(
   db: Db,
-  importId: string,
-  { status, noted, limit, cursor }: ImportRowQuery,
-): Promise<Page<ImportRow>> {
-  const { rows } = await sql<{ entry: ImportRow }>`
-    select entry from import_rows
-    where import_id = ${importId} and number > ${readCursor(cursor, z.int32()) ?? 0}
-      ${when(status, sql`and status = ${status}`)}
-      ${when(noted, sql`and noted = ${noted}`)}
-    order by number ${pageLimit(limit)}`.execute(db);
-  const entries = rows.map(({ entry }) => entry);
-  return toPage(entries, limit, ({ row }) => row);
+  { rows, ...rest }: StoredPreview,
+): AsyncGenerator<string> {
+  yield `${JSON.stringify(rest).slice(0, -1)},"rows":[`;
+  let comma = '';
+  for await (const text of rowsAsText(db, rest.id, rows)) {
+    yield comma + text;
+    comma = ',';
+  }
+  yield ']}';
 }
 
 export async function listRows(

@@ -6,7 +6,7 @@ import { Api } from '../../platform/http/api';
 import { transact } from '../../platform/work';
 import { applyImport } from './apply';
 import { productsCsv, stockMovesCsv, templateCsv } from './exports';
-import { listRows, previewImport, sweepImports } from './previews';
+import { listRows, previewImport, previewJson, sweepImports } from './previews';
 
 const SWEEP_SECONDS = 3600;
 
@@ -29,14 +29,16 @@ function mountUpload(api: Api): void {
   });
   api.route(
     'POST /imports',
-    async ({ caller, query, request: { body, headers } }) => {
+    async ({ caller, query, reply, request: { body, headers } }) => {
       if (headers['content-type']?.startsWith('multipart/')) {
         throw new Refusal('invalid', "Send the file's bytes as application/octet-stream");
       }
       if (!Buffer.isBuffer(body) || body.length === 0) {
         throw new Refusal('unreadable_file', 'This file is empty');
       }
-      return previewImport(api.context, caller.id, body, query);
+      const preview = await previewImport(api.context, caller.id, body, query);
+      const json = Readable.from(previewJson(api.context.db, preview), { objectMode: false });
+      return reply.type('application/json; charset=utf-8').send(json);
     },
     { bodyLimit: limits.importBytes },
   );
@@ -50,7 +52,12 @@ export async function mountImports(api: Api): Promise<void> {
     listRows(context.db, caller.id, params.id, query),
   );
   api.route('POST /imports/:id/apply', ({ caller, params }) =>
-    transact(context, (work) => applyImport(work, caller.id, params.id)),
+    transact(context, (work) =>
+      applyImport(work, caller.id, params.id, (progress) =>
+        // At once, not after the commit, when it would be of no use.
+        context.events.publish([{ type: 'importing', userId: caller.id, progress }]),
+      ),
+    ),
   );
 
   api.route('GET /exports/products.csv', async ({ caller, reply }) =>

@@ -43,6 +43,8 @@ function deliverTo(socket: LiveSocket, event: LiveEvent): unknown {
       return socket.emit('notice', event.notice);
     case 'changed':
       return socket.emit('changed', { topics: event.topics });
+    case 'importing':
+      return socket.emit('importing', event.progress);
     case 'status':
       return socket.emit('status', event.event);
     case 'location':

@@ -1,7 +1,10 @@
 import type { Notice, StockMove } from '@marketplace/contract';
 import type { Work } from '../../platform/work';
 
-export interface WrittenMove extends StockMove {
+export interface WrittenMove extends Pick<
+  StockMove,
+  'productId' | 'productName' | 'delta' | 'stockAfter'
+> {
   vendorId: string;
   /** The product's threshold, or null when it is not on sale. */
   alertAt: number | null;

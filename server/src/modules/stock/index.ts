@@ -1,6 +1,6 @@
 export { writeBatch } from './batches';
 export { listMoves } from './history';
-export type { NewMove } from './ledger';
+export { importBatch } from './import-batch';
 export { lockProducts } from './locks';
 export {
   findFollowUp,

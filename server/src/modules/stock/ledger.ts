@@ -30,6 +30,12 @@ export const moveColumns = sql`
   m.on_hand_after, m.committed_after, m.stock_after, m.note, m.actor as by, m.order_id,
   m.batch_id, m.at`;
 
+/** What an announcement needs of the product, for a move aliased as "m". */
+export const productOfMove = sql`lateral (
+  select name as product_name,
+    case when active and not archived then low_stock_threshold end as alert_at
+  from products where id = m.product_id limit 1)`;
+
 /**
  * Appends moves; the database applies each to its product. A caller that writes to several
  * products has locked them first, in id order.
@@ -40,7 +46,7 @@ export async function writeMoves(
   origin: MoveOrigin,
 ): Promise<StockMove[]> {
   if (moves.length === 0) return [];
-  const { rows } = await sql<WrittenMove>`
+  const { rows } = await sql<StockMove & WrittenMove>`
     with m as (
       insert into stock_moves (product_id, kind, on_hand_delta, committed_delta, sets_figure,
         order_id, actor, actor_id, note, batch_id, undoes_batch_id, at)
@@ -58,11 +64,7 @@ export async function writeMoves(
       returning *
     )
     select ${moveColumns}, m.vendor_id, p.*, null as order_number, false as undone
-    from m, lateral (
-      select name as product_name,
-        case when active and not archived then low_stock_threshold end as alert_at
-      from products where id = m.product_id limit 1
-    ) p`.execute(work.db);
+    from m, ${productOfMove} p`.execute(work.db);
   announceMoves(work, rows);
   return rows;
 }

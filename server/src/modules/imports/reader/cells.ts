@@ -1,16 +1,13 @@
-import {
-  currencyDigits,
-  fields,
-  fold,
-  formatMoney,
-  type ImportField,
-  limits,
-} from '@marketplace/contract';
-import { compile } from 'html-to-text';
+import type { ImportField } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
+import { fold } from '@marketplace/contract/matching';
+import { currencyDigits, formatMoney } from '@marketplace/contract/money';
+import { isStorable } from '@marketplace/contract/storable';
 import { unguardText } from '../text-guard';
 import type { Layout } from './columns';
 import { type Cell, cellText, excerpt, type Line } from './grid';
 import { blankWords, noWords, yesWords } from './headers';
+import { plainText } from './html';
 import { type Digits, type MarkRule, provenMark, readDigits, scale } from './numbers';
 
 export const MONEY_FIELDS = ['price', 'salePrice', 'compareAt', 'cost'] as const;
@@ -20,25 +17,6 @@ type CountField = (typeof COUNT_FIELDS)[number];
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!|#+)$/;
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
-const HTML =
-  /<\/?(p|br|div|span|a|b|i|u|em|strong|[uo]l|li|h\d|table|img|meta|script|style)\b[^<>]*>|&(#x?[\da-f]+|[a-z]{2,8});/i;
-
-const plainText = compile({
-  wordwrap: false,
-  limits: { maxDepth: 100 },
-  selectors: [
-    { selector: 'a', options: { ignoreHref: true } },
-    { selector: 'img', format: 'skip' },
-    { selector: 'ul', options: { itemPrefix: '• ' } },
-    { selector: 'tr', format: 'block' },
-    ...['td', 'th'].map((selector) => ({
-      selector,
-      format: 'inlineSurround',
-      options: { suffix: ' ' },
-    })),
-    ...[1, 2, 3, 4, 5, 6].map((level) => ({ selector: `h${level}`, format: 'paragraph' })),
-  ],
-});
 
 /** What holds for all the cells of a file. */
 export interface SheetRules {
@@ -78,7 +56,7 @@ export class CellReader {
   text(field: ImportField): string | undefined {
     const text = cellText(this.cell(field));
     if (!text) return undefined;
-    if (!fields.isStorable(text)) return this.fault(field, 'has a character that cannot be saved');
+    if (!isStorable(text)) return this.fault(field, 'has a character that cannot be saved');
     if (this.rules.layout.source !== 'ours' && SPREADSHEET_ERROR.test(text)) {
       return this.fault(field, 'is a spreadsheet error');
     }
@@ -99,7 +77,7 @@ export class CellReader {
     const written = this.text(field);
     if (!written || source === 'ours') return written;
     const text = written.replace(source === 'woocommerce' ? /\r\n?|\\n/g : /\r\n?/g, '\n');
-    return HTML.test(text) ? plainText(text).trim() || undefined : text;
+    return plainText(text) || undefined;
   }
 
   code(field: 'sku' | 'barcode'): string | undefined {

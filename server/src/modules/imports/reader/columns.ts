@@ -1,6 +1,8 @@
-import { type ColumnChoices, fields, fold, type ImportField, limits } from '@marketplace/contract';
+import type { ColumnChoices, ImportField } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
+import { fold } from '@marketplace/contract/matching';
 import { invalidField } from '../../../platform/errors';
-import { cellText, excerpt, HEADER_DEPTH, isFilled, type Line } from './grid';
+import { type Cell, cellText, excerpt, HEADER_DEPTH, isFilled, type Line } from './grid';
 import { fieldHeaders, sourceHeaders, variantHeaders } from './headers';
 
 export type Source = keyof typeof sourceHeaders | 'ours' | 'other';
@@ -16,6 +18,11 @@ export interface Layout {
 }
 
 const LONGEST_HEADER = 100;
+const OUR_ID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
+export const ourId = (cell?: Cell): string | undefined =>
+  typeof cell === 'string' && OUR_ID.test(cell) ? cell.toLowerCase() : undefined;
+
 const keyOf = (header: string): string => fold(header).replace(/[^\p{L}\p{N}?%*]/gu, '');
 
 /** "Price [Main street]" is a price, but "Price (cents)" would be read a hundred times too high. */
@@ -24,16 +31,14 @@ function keysOf(header: string): string[] {
   return [keyOf(header), keyOf(bare)].map((key) => key.replaceAll('*', ''));
 }
 
-function finder(headers: string[]): Layout['find'] {
-  const keys = headers.map(keysOf);
-  return (names) => {
-    const found = names.map(keyOf).flatMap((name) => {
-      const fits = (key: string): boolean =>
-        name.endsWith('*') ? key.startsWith(name.slice(0, -1)) : key === name;
-      return keys.flatMap((own, index) => (own.some(fits) ? [index] : []));
-    });
-    return [...new Set(found)];
-  };
+function columnsUnder(nameKeys: string[], headerKeys: string[][]): number[] {
+  const found = new Set<number>();
+  for (const name of nameKeys) {
+    const beginning = name.endsWith('*') ? name.slice(0, -1) : undefined;
+    const fits = (key: string): boolean => (beginning ? key.startsWith(beginning) : key === name);
+    headerKeys.forEach((own, index) => own.some(fits) && found.add(index));
+  }
+  return [...found];
 }
 
 function headersOf({ cells }: Line): string[] {
@@ -51,9 +56,9 @@ const filledCount = (line: Line): number => line.cells.filter(isFilled).length;
 /** The line that is most like a header, and how many of its cells are known as headers. */
 export function findHeader(lines: Line[], choices: ColumnChoices): { at: number; known: number } {
   const names = [...Object.values(fieldHeaders).flat(), ...Object.values(choices)];
-  const wanted = names.filter((name): name is string => Boolean(name));
+  const wanted = names.filter((name): name is string => Boolean(name)).map(keyOf);
   const top = lines.slice(0, HEADER_DEPTH);
-  const scores = top.map((line) => finder(headersOf(line))(wanted).length);
+  const scores = top.map((line) => columnsUnder(wanted, headersOf(line).map(keysOf)).length);
   const known = Math.max(0, ...scores);
   if (known >= 2) return { at: scores.indexOf(known), known };
   // One known word can be a title or a product, so take the first line as wide as the table.
@@ -83,7 +88,8 @@ const OVERRIDES: Partial<Record<ImportField, ImportField>> = {
 
 export function readLayout(header: Line, body: Line[], choices: ColumnChoices): Layout {
   const headers = headersOf(header);
-  const find = finder(headers);
+  const keys = headers.map(keysOf);
+  const find: Layout['find'] = (names) => columnsUnder(names.map(keyOf), keys);
   const sources = Object.keys(sourceHeaders) as (keyof typeof sourceHeaders)[];
   const source = sources.find((name) => find(sourceHeaders[name]).length > 0) ?? 'other';
   const columns = chosenColumns(headers, choices);
@@ -93,7 +99,7 @@ export function readLayout(header: Line, body: Line[], choices: ColumnChoices): 
 
   // Other programs have an ID column too.
   const holdsOurIds = (index: number): boolean =>
-    body.some(({ cells }) => fields.id.safeParse(cells[index]).success);
+    body.some(({ cells }) => ourId(cells[index]) !== undefined);
 
   for (const [field, names] of Object.entries(fieldHeaders) as [ImportField, string[]][]) {
     const overridden = OVERRIDES[field];

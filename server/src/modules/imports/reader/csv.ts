@@ -1,4 +1,5 @@
-import { type ImportOptions, limits } from '@marketplace/contract';
+import type { ImportOptions } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';

@@ -1,4 +1,5 @@
-import { type CodePage, limits } from '@marketplace/contract';
+import type { CodePage } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
 import { Refusal } from '../../../platform/errors';
 
 /** Text is trimmed, and blank is ''. Only an XLSX has numbers and dates. */
@@ -24,10 +25,10 @@ export const isFilled = (cell: Cell): boolean => cell !== '';
 
 export function cellText(cell: Cell): string {
   if (typeof cell === 'string') return cell;
+  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
+  const text = String(cell);
   // A spreadsheet keeps 15 digits; what follows them is the noise of binary fractions.
-  return typeof cell === 'number'
-    ? String(Number(cell.toPrecision(15)))
-    : cell.toISOString().slice(0, 10);
+  return text.length > 15 ? String(Number(cell.toPrecision(15))) : text;
 }
 
 /** Short enough to show, and never cut inside a character. */

@@ -26,9 +26,10 @@ export function currencyIn(cell: Cell): string | undefined {
 }
 
 function withoutDecoration(cell: Cell): { negative: boolean; bare: string } {
+  const written = cellText(cell);
   // Nearly every cell has none, and a file can have 100,000 of them.
-  if (typeof cell === 'string' && PLAIN.test(cell)) return { negative: false, bare: cell };
-  const text = cellText(cell)
+  if (PLAIN.test(written)) return { negative: false, bare: written };
+  const text = written
     .slice(0, LONGEST_NUMBER)
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')

@@ -1,8 +1,9 @@
-import { fork } from 'node:child_process';
+import { type ChildProcess, fork, type Serializable } from 'node:child_process';
 import { extname } from 'node:path';
 import { Refusal } from '../../../platform/errors';
-import type { Sheet, SheetRequest } from './read-sheet';
-import type { SheetAnswer } from './sheet-reader';
+import type { SheetRequest } from './read-sheet';
+import type { SheetRow } from './rows';
+import type { FirstAnswer, SheetOutline } from './sheet-reader';
 
 const TIME_LIMIT_MS = 60_000;
 const MEMORY_LIMIT_MB = 1024;
@@ -12,43 +13,77 @@ const extension = extname(import.meta.url);
 const program = new URL(`./sheet-reader${extension}`, import.meta.url);
 const loader = extension === '.ts' ? ['--import', 'tsx'] : [];
 
-function run(request: SheetRequest): Promise<SheetAnswer> {
-  return new Promise((resolve, reject) => {
-    const reader = fork(program, {
-      execArgv: [...loader, `--max-old-space-size=${MEMORY_LIMIT_MB}`],
-      serialization: 'advanced',
-      timeout: TIME_LIMIT_MS,
+type SheetUser<Result> = (
+  outline: SheetOutline,
+  pieces: AsyncIterable<SheetRow[]>,
+) => Promise<Result>;
+type Ask = <Answer>(message: Serializable) => Promise<Answer>;
+
+function conversationWith(reader: ChildProcess): Ask {
+  let fault: Error | undefined;
+  let fail: ((error: Error) => void) | undefined;
+  const end = (error: Error): void => {
+    fault ??= error;
+    fail?.(fault);
+  };
+  reader.on('error', end);
+  reader.once('exit', (code, signal) =>
+    end(
+      signal
+        ? new Refusal('too_large', 'This file is too complex to read. Save it as CSV')
+        : new Error(`The spreadsheet reader ended with code ${code}`),
+    ),
+  );
+  return <Answer>(message: Serializable) =>
+    new Promise<Answer>((resolve, reject) => {
+      if (fault) return reject(fault);
+      fail = reject;
+      reader.once('message', (answer) => resolve(answer as Answer));
+      reader.send(message, () => undefined);
     });
-    reader.once('message', (json: string) => {
-      reader.disconnect();
-      resolve(JSON.parse(json) as SheetAnswer);
-    });
-    reader.on('error', reject);
-    reader.once('exit', (code, signal) =>
-      reject(
-        signal
-          ? new Refusal('too_large', 'This file is too complex to read. Save it as CSV')
-          : new Error(`The spreadsheet reader ended with code ${code}`),
-      ),
-    );
-    reader.send(request);
+}
+
+async function* piecesFrom(ask: Ask): AsyncGenerator<SheetRow[]> {
+  for (;;) {
+    const piece = await ask<SheetRow[]>('more');
+    if (piece.length === 0) return;
+    yield piece;
+  }
+}
+
+async function run<Result>(
+  { bytes, ...request }: SheetRequest,
+  use: SheetUser<Result>,
+): Promise<Result> {
+  const reader = fork(program, {
+    execArgv: [...loader, `--max-old-space-size=${MEMORY_LIMIT_MB}`],
+    stdio: ['pipe', 'inherit', 'inherit', 'ipc'],
+    timeout: TIME_LIMIT_MS,
   });
+  try {
+    const ask = conversationWith(reader);
+    // If the pipe breaks, the way that the reader ended says why.
+    reader.stdin?.on('error', () => undefined).end(bytes);
+    const answer = await ask<FirstAnswer>(request);
+    if ('facts' in answer) return await use(answer, piecesFrom(ask));
+    const { code, message, ...details } = answer.refusal;
+    throw new Refusal(code, message, details);
+  } finally {
+    reader.kill();
+  }
 }
 
 let queue: Promise<unknown> = Promise.resolve();
 
 /**
- * Reads a file in a process of its own, one file at a time. Parsing takes seconds and memory,
- * and neither may be taken from the customers who are checking out.
+ * Reads a file in a process of its own, one file at a time, and takes its rows from there in
+ * pieces. Parsing costs time and memory, and neither may be taken from customers checking out.
  */
-export async function readApart(request: SheetRequest): Promise<Sheet> {
-  const turn = queue.then(() => run(request));
+export function readApart<Result>(request: SheetRequest, use: SheetUser<Result>): Promise<Result> {
+  const turn = queue.then(() => run(request, use));
   queue = turn.then(
     () => undefined,
     () => undefined,
   );
-  const answer = await turn;
-  if ('sheet' in answer) return answer.sheet;
-  const { code, message, ...details } = answer.refusal;
-  throw new Refusal(code, message, details);
+  return turn;
 }

@@ -1,4 +1,6 @@
-import { formatMoney, type ImportOptions, type ImportPreview, limits } from '@marketplace/contract';
+import type { ImportOptions, ImportPreview } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
+import { formatMoney } from '@marketplace/contract/money';
 import { Refusal } from '../../../platform/errors';
 import { MONEY_FIELDS, sheetRules } from './cells';
 import { findHeader, type Layout, readLayout } from './columns';

@@ -1,6 +1,10 @@
-import { fields, fold, type ImportValues, limits } from '@marketplace/contract';
+import type { ImportValues } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
+import { fold } from '@marketplace/contract/matching';
+import { isStorable } from '@marketplace/contract/storable';
 import { splitTags } from '../tags';
 import { CellReader, type SheetRules } from './cells';
+import { ourId } from './columns';
 import { cellText, excerpt, isFilled, type Line } from './grid';
 import { noWords, reversedActiveHeaders, totalWords } from './headers';
 import { type FlatLine, flatten } from './variants';
@@ -22,7 +26,7 @@ function readName(cells: CellReader, options: string[]): string | undefined {
   const title = cells.line('name');
   if (!title) return undefined;
   const name = options.length > 0 ? `${title} - ${options.join(' / ')}` : title;
-  if (name.length < limits.nameMin || name.length > limits.nameMax || !fields.isStorable(name)) {
+  if (name.length < limits.nameMin || name.length > limits.nameMax || !isStorable(name)) {
     cells.faults.push(`A name needs ${limits.nameMin} to ${limits.nameMax} characters`);
   }
   return name;
@@ -90,7 +94,7 @@ export function readRows(header: Line, body: Line[], rules: SheetRules): SheetRo
 
   function readRow(line: FlatLine): SheetRow {
     const cells = new CellReader(rules, line.cells);
-    const id = columns.id === undefined ? undefined : fields.id.safeParse(cells.text('id')).data;
+    const id = columns.id === undefined ? undefined : ourId(cells.text('id'));
     const values: ImportValues = {
       name: readName(cells, line.options),
       sku: cells.code('sku'),

@@ -1,4 +1,5 @@
-import { fold, type ImportField } from '@marketplace/contract';
+import type { ImportField } from '@marketplace/contract';
+import { fold } from '@marketplace/contract/matching';
 import type { Layout } from './columns';
 import { type Cell, cellText, isFilled, type Line } from './grid';
 import { variantHeaders } from './headers';

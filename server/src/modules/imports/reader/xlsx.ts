@@ -1,4 +1,5 @@
-import { type ImportOptions, limits } from '@marketplace/contract';
+import type { ImportOptions } from '@marketplace/contract';
+import { limits } from '@marketplace/contract/limits';
 import { unzipSync, type Unzipped, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { invalidField, Refusal } from '../../../platform/errors';
