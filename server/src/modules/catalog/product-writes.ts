@@ -30,19 +30,22 @@ const DEFAULTS = {
   onHand: 0,
 };
 
+const LONGEST_KEY = 200;
+
 const columns = sql`category_id, name, description, price, compare_at, low_stock_threshold, photos,
   tags, active, archived, sku, barcode, cost, name_key, sku_key, barcode_key, words, on_hand`;
 
-function withChanges<Base extends object>(base: Base, changes: object): Base {
+function withChanges<Base extends object>(base: Base, changes: Record<string, unknown>): Base {
   const merged = { ...base } as Record<string, unknown>;
-  for (const [field, value] of Object.entries(changes)) {
-    if (value !== undefined) merged[field] = value;
+  for (const field in changes) {
+    if (changes[field] !== undefined) merged[field] = changes[field];
   }
   return merged as Base;
 }
 
 export function nameKey(name: string): string {
-  return [...fold(name)].slice(0, 200).join('');
+  const key = fold(name);
+  return key.length > LONGEST_KEY ? [...key].slice(0, LONGEST_KEY).join('') : key;
 }
 
 /** Only the columns that these fields decide: JSON leaves out what is undefined. */

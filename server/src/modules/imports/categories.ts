@@ -11,6 +11,10 @@ export interface Categories {
   /** The seller's chosen default, else Other. */
   fallback: Category;
   other: Category;
+  /** For a new product: the one written, else the fallback. */
+  place(written?: string): Category;
+  /** Names the categories that `place` could not keep. */
+  warnings(): string[];
 }
 
 const keyOf = (name: string): string =>
@@ -30,23 +34,33 @@ export async function loadCategories(db: Db, defaultId?: string): Promise<Catego
   const other = all.find(({ id }) => id === 'other') ?? all.at(-1);
   const fallback = defaultId ? all.find(({ id }) => id === defaultId) : other;
   if (!other || !fallback) throw invalidField('categoryId', 'Choose a category from the list');
+  const asked = new Map<string, Category | undefined>();
+  function find(written: string): Category | undefined {
+    if (!asked.has(written)) {
+      const parts = [written, ...written.split(/[>,/]/).reverse()];
+      asked.set(written, parts.map((part) => byKey.get(keyOf(part))).find(Boolean));
+    }
+    return asked.get(written);
+  }
+  const unknown = new Set<string>();
   return {
     fallback,
     other,
-    find: (written) =>
-      [written, ...written.split(/[>,/]/).reverse()]
-        .map((part) => byKey.get(keyOf(part)))
-        .find(Boolean),
+    find,
+    place(written) {
+      const found = written ? find(written) : undefined;
+      if (written && !found) unknown.add(written);
+      return found ?? fallback;
+    },
+    warnings: () => unknownWarnings([...unknown], fallback),
   };
 }
 
-/** Names the categories that new products will not keep. */
-export function categoryWarnings(written: Set<string>, categories: Categories): string[] {
-  const unknown = [...written].filter((name) => !categories.find(name));
+function unknownWarnings(unknown: string[], fallback: Category): string[] {
   if (unknown.length === 0) return [];
   const named = unknown.slice(0, MOST_NAMED).map((name) => `"${excerpt(name)}"`);
   const more = unknown.length > MOST_NAMED ? ` and ${unknown.length - MOST_NAMED} more` : '';
   return [
-    `The marketplace has no category ${named.join(', ')}${more}. Those products go to ${categories.fallback.name}`,
+    `The marketplace has no category ${named.join(', ')}${more}. Those products go to ${fallback.name}`,
   ];
 }

@@ -40,7 +40,7 @@ export class KnownProducts {
 
   /** Whatever the case and accents. Archived products are left out. */
   namedLike(name?: string): KnownProduct[] {
-    return (name && this.names.get(nameKey(name))) || [];
+    return (name && this.names.size > 0 && this.names.get(nameKey(name))) || [];
   }
 }
 

@@ -10,3 +10,21 @@ export async function* inPieces<Item>(items: Item[]): AsyncGenerator<Item[]> {
     await setImmediate();
   }
 }
+
+/**
+ * Starts to fetch or make each piece before the one before it is used, so that the server works
+ * while the database or the reader does.
+ */
+export async function* oneAhead<Piece>(pieces: AsyncIterator<Piece>): AsyncGenerator<Piece> {
+  let coming = pieces.next();
+  try {
+    for (let step = await coming; !step.done; step = await coming) {
+      coming = pieces.next();
+      // Its failure is raised when its turn comes.
+      coming.catch(() => undefined);
+      yield step.value;
+    }
+  } finally {
+    await coming.catch(() => undefined);
+  }
+}

@@ -8,7 +8,7 @@ import {
 import type { Db } from '../../platform/database';
 import { notFound } from '../../platform/errors';
 import type { Categories } from './categories';
-import { type Identity, identityOf } from './identity';
+import { identityOf } from './identity';
 import {
   type KnownProduct,
   type KnownProducts,
@@ -17,6 +17,7 @@ import {
   type ProductDetails,
 } from './known-products';
 import { type Match, Matcher, textKey } from './matching';
+import type { OpenSheet } from './reader/read-apart';
 import type { SheetRow } from './reader/rows';
 import { joinTags, splitTags } from './tags';
 
@@ -55,17 +56,15 @@ function planNew(row: SheetRow, known: KnownProducts, categories: Categories): O
   const { name, onHand } = row.values;
   const notes = [...row.notes];
   if (onHand === undefined) notes.push('No stock figure, so it starts at 0');
-  const category = row.category ? categories.find(row.category) : undefined;
   const [similar] = known.namedLike(name);
   if (similar) {
     notes.push(`Added beside your ${similar.name}${similar.sku ? `, SKU ${similar.sku}` : ''}`);
   }
-  const after = {
-    ...row.values,
+  const after = Object.assign({}, row.values, {
     compareAt: row.values.compareAt ?? undefined,
     onHand: onHand ?? 0,
-    categoryId: (category ?? categories.fallback).id,
-  };
+    categoryId: categories.place(row.category).id,
+  });
   fitTags(after, notes);
   return { status: 'new', after, notes };
 }
@@ -97,11 +96,10 @@ function wantedCategory(
 
 function planChange(row: SheetRow, product: ProductDetails, categories: Categories): Outcome {
   const notes = [...row.notes];
-  const wanted: ImportValues = {
-    ...row.values,
+  const wanted: ImportValues = Object.assign({}, row.values, {
     onHand: wantedStock(row, product, notes),
     categoryId: wantedCategory(row, product, categories),
-  };
+  });
   if (product.archived) {
     wanted.archived = false;
     notes.push('You had deleted this product. Importing it brings it back');
@@ -118,13 +116,13 @@ function planChange(row: SheetRow, product: ProductDetails, categories: Categori
   return { status, before: pick(product), after: pick(wanted), notes };
 }
 
-/** Gives a way to say what applying each row would do, for a file's pieces in their order. */
-export async function startPlan(
+/** What applying each row would do, a piece at a time. */
+export async function* planRows(
   db: Db,
   vendorId: string,
-  identities: Identity[],
+  { identities, pieces }: Omit<OpenSheet, 'facts'>,
   categories: Categories,
-): Promise<(rows: SheetRow[]) => Promise<ImportRow[]>> {
+): AsyncGenerator<ImportRow[]> {
   const known = await loadKnownProducts(db, vendorId, identities);
   const matcher = new Matcher(known, identities);
 
@@ -136,7 +134,7 @@ export async function startPlan(
     return { product, reason };
   }
 
-  return async (rows) => {
+  for await (const rows of pieces) {
     const matches = rows.map((row) => ({ row, ...settle(row) }));
     const details = await loadDetails(
       db,
@@ -150,7 +148,7 @@ export async function startPlan(
       return planChange(row, current, categories);
     }
 
-    return matches.map(({ row, product, reason }) => ({
+    yield matches.map(({ row, product, reason }) => ({
       row: row.row,
       name: row.values.name ?? product?.name ?? null,
       sku: row.values.sku ?? product?.sku ?? null,
@@ -161,5 +159,5 @@ export async function startPlan(
       reason: reason ?? null,
       ...(reason ? { status: 'skipped' } : outcomeOf(row, product)),
     }));
-  };
+  }
 }

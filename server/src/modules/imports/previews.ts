@@ -12,8 +12,9 @@ import { v7 as newId } from 'uuid';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database';
 import { notFound } from '../../platform/errors';
-import { categoryWarnings, loadCategories } from './categories';
-import { startPlan } from './plan';
+import { loadCategories } from './categories';
+import { oneAhead } from './pieces';
+import { planRows } from './plan';
 import { readApart } from './reader/read-apart';
 import { pageOfRows, rowsAsText, storeRows } from './stored-rows';
 
@@ -49,25 +50,21 @@ export async function previewImport(
   const fileHash = createHash('sha256').update(bytes).digest();
   const request = { bytes, options, currency: settings.currency };
 
-  const preview = await readApart(request, async ({ facts, identities }, pieces) => {
-    const plan = await startPlan(db, vendorId, identities, categories);
+  const preview = await readApart(request, async ({ facts, ...sheet }) => {
     await db.insertInto('imports').values({ id, vendorId, fileHash }).execute();
+    const plan = planRows(db, vendorId, sheet, categories);
     const counts = { new: 0, changed: 0, unchanged: 0, skipped: 0 };
-    const newCategories = new Set<string>();
     const rows: number[] = [];
     let notedRows = 0;
-    for await (const piece of pieces) {
-      const planned = await plan(piece);
+    for await (const planned of oneAhead(plan)) {
       await storeRows(db, id, planned);
-      planned.forEach(({ row, status, notes }, index) => {
-        const category = piece[index]?.category;
-        if (category && status === 'new') newCategories.add(category);
+      for (const { row, status, notes } of planned) {
         if (notes.length > 0) notedRows += 1;
         if (rows.length < options.rows) rows.push(row);
         counts[status] += 1;
-      });
+      }
     }
-    const warnings = [...facts.warnings, ...categoryWarnings(newCategories, categories)];
+    const warnings = [...facts.warnings, ...categories.warnings()];
     return { ...facts, warnings, counts, notedRows, rows };
   });
   await dropOldPreviews(db, vendorId);

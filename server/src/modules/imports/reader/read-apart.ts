@@ -1,6 +1,7 @@
 import { type ChildProcess, fork, type Serializable } from 'node:child_process';
 import { extname } from 'node:path';
 import { Refusal } from '../../../platform/errors';
+import { oneAhead } from '../pieces';
 import type { SheetRequest } from './read-sheet';
 import type { SheetRow } from './rows';
 import type { FirstAnswer, SheetOutline } from './sheet-reader';
@@ -13,10 +14,11 @@ const extension = extname(import.meta.url);
 const program = new URL(`./sheet-reader${extension}`, import.meta.url);
 const loader = extension === '.ts' ? ['--import', 'tsx'] : [];
 
-type SheetUser<Result> = (
-  outline: SheetOutline,
-  pieces: AsyncIterable<SheetRow[]>,
-) => Promise<Result>;
+export interface OpenSheet extends SheetOutline {
+  pieces: AsyncIterable<SheetRow[]>;
+}
+
+type SheetUser<Result> = (sheet: OpenSheet) => Promise<Result>;
 type Ask = <Answer>(message: Serializable) => Promise<Answer>;
 
 function conversationWith(reader: ChildProcess): Ask {
@@ -65,7 +67,7 @@ async function run<Result>(
     // If the pipe breaks, the way that the reader ended says why.
     reader.stdin?.on('error', () => undefined).end(bytes);
     const answer = await ask<FirstAnswer>(request);
-    if ('facts' in answer) return await use(answer, piecesFrom(ask));
+    if ('facts' in answer) return await use({ ...answer, pieces: oneAhead(piecesFrom(ask)) });
     const { code, message, ...details } = answer.refusal;
     throw new Refusal(code, message, details);
   } finally {
