@@ -68,6 +68,46 @@ test('a vendor fixes a column and imports, and a customer finds the product', as
   await expect(shopper.getByText('$3.50').filter({ visible: true }).last()).toBeVisible();
 });
 
+test('a long import shows how many rows are written', async ({ market, openAs }) => {
+  const phone = await openAs(await market.vendor(), '/sell/import');
+  // The server's messages and its answer are held back, and let through one at a time.
+  const reports: (() => void)[] = [];
+  const connected = new Promise<void>((resolve) => {
+    void phone
+      .routeWebSocket(/socket\.io/, (socket) =>
+        socket.connectToServer().onMessage((message) => {
+          if (String(message).includes('"importing"')) reports.push(() => socket.send(message));
+          else socket.send(message);
+          if (String(message).startsWith('40')) resolve();
+        }),
+      )
+      .then(() => phone.reload());
+  });
+  let answer = () => {};
+  await phone.route('**/apply', async (route) => {
+    const released = new Promise<void>((resolve) => (answer = resolve));
+    const response = await route.fetch();
+    await released;
+    await route.fulfill({ response });
+  });
+  await connected;
+
+  const rows = Array.from({ length: 1200 }, (_, index) => `Washer ${index},0.10,no`);
+  await chooseFile(phone, 'washers.csv', Buffer.from(['Name,Price,Active', ...rows].join('\n')));
+  await press(phone, 'Show the preview');
+  await press(phone, 'Import 1,200 products');
+  await expect.poll(() => reports.length).toBe(4);
+  const bar = phone.getByRole('progressbar', { name: 'Import progress' });
+  for (const done of [0, 500]) {
+    reports.shift()?.();
+    await expect(bar).toHaveAttribute('aria-valuenow', String(done));
+    await expect(bar).toHaveText(`${done} of 1,200 rows`);
+  }
+  await checkScreen(phone, 'import-progress');
+  answer();
+  await expect(phone.getByText('Import finished')).toBeVisible();
+});
+
 test('an export downloads, and importing it changes nothing', async ({ market, openAs }) => {
   const vendor = await market.vendor();
   await market.product(vendor, { name: '=Café' });

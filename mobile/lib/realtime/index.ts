@@ -1,5 +1,6 @@
 import type {
   ClientEvents,
+  ImportProgress,
   LocationEvent,
   Notice,
   ServerEvents,
@@ -30,6 +31,7 @@ const NOTICE_TOPICS: Record<Notice['type'], Topic[]> = {
 
 export const notices = createListeners<Notice>();
 export const positions = createListeners<LocationEvent>();
+export const importProgress = createListeners<ImportProgress>();
 
 let socket: Connection | undefined;
 let unsentPosition: LocationEvent | undefined;
@@ -83,6 +85,7 @@ function relayEvents(connection: Connection): void {
     refresh('orders', 'deliveries');
   });
   connection.on('location', positions.tell);
+  connection.on('importing', importProgress.tell);
 }
 
 /** Keeps a connection open for the signed-in user until the result is called. */

@@ -10,9 +10,9 @@ import { useDates } from '@/hooks/use-dates';
 import { useOnline } from '@/hooks/use-online';
 import { t } from '@/lib/text';
 
+import { Applying } from './Applying';
 import { PreviewRow } from './PreviewRow';
 import { StatusCounts } from './StatusCounts';
-import { Working } from './Working';
 
 type Filter = ImportStatus | 'all' | 'noted';
 
@@ -89,7 +89,7 @@ export function PreviewStep({
   if (flow.applying) {
     return (
       <Screen header={<Header title={title} subtitle={file.name} />}>
-        <Working label={t('imports.applying', { count })} detail={t('imports.applyingDetail')} />
+        <Applying importId={preview.id} count={count} />
       </Screen>
     );
   }

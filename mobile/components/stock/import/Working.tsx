@@ -1,17 +1,27 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Text } from '@/components/kit';
 import { colors } from '@/constants/tokens';
 
-export function Working({ label, detail }: { label: string; detail?: string }): ReactElement {
+interface WorkingProps {
+  label: string;
+  detail?: string;
+  /** Kept out of the live region, so that it can change often without being read out. */
+  children?: ReactNode;
+}
+
+export function Working({ label, detail, children }: WorkingProps): ReactElement {
   return (
-    <View role="status" aria-live="polite" className="grow items-center justify-center gap-2 p-6">
-      <ActivityIndicator aria-hidden size="large" color={colors.brand} />
-      <Text variant="section" numberOfLines={2} className="text-center">
-        {label}
-      </Text>
-      {detail ? <Text className="text-center">{detail}</Text> : null}
+    <View className="grow items-center justify-center gap-6 p-6">
+      <View role="status" aria-live="polite" className="items-center gap-2 self-stretch">
+        <ActivityIndicator aria-hidden size="large" color={colors.brand} />
+        <Text variant="section" numberOfLines={2} className="text-center">
+          {label}
+        </Text>
+        {detail ? <Text className="text-center">{detail}</Text> : null}
+      </View>
+      {children}
     </View>
   );
 }

@@ -86,6 +86,9 @@ export const imports = {
   applying_one: 'Importing {{count, number}} product…',
   applying_other: 'Importing {{count, number}} products…',
   applyingDetail: 'They are saved together, or not at all.',
+  progress: 'Import progress',
+  rowsWritten_one: '{{done, number}} of {{count, number}} row',
+  rowsWritten_other: '{{done, number}} of {{count, number}} rows',
 
   resultTitle: 'Import finished',
   resultStock: 'Its stock changes are one batch in your history, which you can undo.',

@@ -87,6 +87,10 @@ async function writeRows(
   const { db } = work;
   const { new: added, changed, unchanged, skipped } = await numbersByStatus(db, importId);
   const writing = [...added, ...changed].sort((a, b) => a - b);
+  let done = 0;
+  const advance = (count: number): void =>
+    report({ importId, done: (done += count), total: writing.length });
+  advance(0);
   const identities = await identitiesOf(db, importId, writing);
   await checkStillTrue(db, vendorId, identities);
 
@@ -97,9 +101,6 @@ async function writeRows(
     skipped: skipped.length,
   };
   const keptStock: ImportResult['keptStock'] = [];
-  let done = 0;
-  const advance = (rows: ImportRow[]): void =>
-    report({ importId, done: (done += rows.length), total: writing.length });
 
   const batchId = await importBatch(work, async () => {
     // New products first: nobody can order them yet, so the others stay locked for less time.
@@ -109,11 +110,11 @@ async function writeRows(
         vendorId,
         rows.map(({ after }) => after as ProductToAdd),
       );
-      advance(rows);
+      advance(rows.length);
     }
     for await (const rows of storedRows(db, importId, inLockOrder(identities))) {
       await changeProducts(work, vendorId, rows as ChangedRow[], { counts, keptStock });
-      advance(rows);
+      advance(rows.length);
     }
   });
   return { counts, batchId, keptStock: keptStock.sort((a, b) => a.row - b.row) };

@@ -78,6 +78,30 @@ describe('applying', () => {
     expect(await catalogue()).toMatchObject([{ onHand: 20, stock: 17 }, { onHand: 9 }]);
   });
 
+  it('records each change of stock as a move, and none for a new price', async () => {
+    const jam = await market.product(vendor, { name: 'Jam', sku: 'J' });
+    await market.order(await market.customer(), [[jam, 3]]);
+    const { batchId } = await apply(await preview(vendor, 'Name,SKU,Price,Qty\nTea,T,1,4\n,J,,1'));
+    const shared = { kind: 'import', reason: 'manual', by: 'vendor', batchId };
+    expect((await vendor.call('GET /stock-moves', { query: { limit: 2 } })).items).toMatchObject([
+      { ...shared, onHandDelta: -9, delta: -7, onHandAfter: 1, committedAfter: 3, stockAfter: 0 },
+      { ...shared, onHandDelta: 4, delta: 4, onHandAfter: 4, committedAfter: 0, stockAfter: 4 },
+    ]);
+    expect((await apply(await preview(vendor, 'SKU,Price\nT,2'))).batchId).toBeNull();
+  });
+
+  it('keeps a product findable by its tags when it is renamed, and the other way round', async () => {
+    const tea = await market.product(vendor, { name: 'Tea', sku: 'T', tags: ['assam'] });
+    const jam = await market.product(vendor, { name: 'Jam', sku: 'J', tags: ['plum'] });
+    await apply(await preview(vendor, 'SKU,Name,Tags\nT,Chai,\nJ,,fig'));
+    const customer = await market.customer();
+    const found = async (q: string) =>
+      (await customer.call('GET /products', { query: { q, storeId: vendor.id } })).items;
+    expect(await found('chai assam')).toMatchObject([{ id: tea.id }]);
+    expect(await found('jam fig')).toMatchObject([{ id: jam.id }]);
+    expect([await found('tea'), await found('plum')]).toEqual([[], []]);
+  });
+
   it('writes nothing if its last step fails', async () => {
     const tea = await market.product(vendor, { name: 'Tea' });
     const shown = await preview(vendor, 'Name,Price,Qty\nTea,2,3\nJam,1,4242');

@@ -139,12 +139,22 @@ describe('undo', () => {
 
 test("the database refuses the operator's edits that would unbalance the ledger", async () => {
   const { productId } = await openShop(market);
+  const other = await market.vendor();
+  const importing = `SET LOCAL marketplace.import_batch = '${productId}';`;
+  const copyWith = (figure: string) => `
+    INSERT INTO products (vendor_id, category_id, name, name_key, words, price, ${figure})
+    SELECT vendor_id, category_id, name, name_key, words, price, 1 FROM products`;
   const refusals = {
     'UPDATE stock_moves SET delta = 1': 'cannot be changed or removed',
     'UPDATE stock_moves SET note = NULL': 'cannot be changed or removed',
     'DELETE FROM stock_moves': 'cannot be changed or removed',
     'TRUNCATE stock_moves': 'cannot be changed or removed',
     'UPDATE products SET on_hand = 99': 'only through a stock move',
+    'UPDATE products SET committed = 1': 'only through a stock move',
+    [`UPDATE products SET vendor_id = '${other.id}'`]: 'stays with its store',
+    [`${importing} UPDATE products SET committed = 1`]: 'only through a stock move',
+    [copyWith('on_hand')]: 'starts with no stock',
+    [`${importing} ${copyWith('committed')}`]: 'starts with no stock',
     [`INSERT INTO stock_moves (product_id, kind, on_hand_delta)
       VALUES ('${productId}', 'lost', -11)`]: 'cannot be negative',
   };
