@@ -31,10 +31,11 @@ export async function findProduct(db: Db, id: string): Promise<Product> {
   return rows[0];
 }
 
+/** Candidates carry only their place in the table, which holds for the length of a statement. */
 function newestOf(candidates: RawBuilder<unknown>, search: Search): RawBuilder<Row> {
   return sql`
-    select ${columns} from (select id, seq from ${candidates}) found,
-      lateral (select * from products where id = found.id limit 1) p, ${approvedStore}
+    select ${columns} from (select ctid, seq from ${candidates}) found,
+      lateral (select * from products where ctid = found.ctid limit 1) p, ${approvedStore}
     order by found.seq desc ${pageLimit(search.limit)}`;
 }
 
@@ -62,7 +63,7 @@ async function askIndex(
     with older as materialized (
       select seq from ${shelf(search)} order by seq desc offset ${sql.lit(walked)} limit 1
     ), hits as materialized (
-      select id, seq, words, price from ${inSearchIndex(search)} and exists (table older)
+      select ctid, seq, words, price from ${inSearchIndex(search)} and exists (table older)
       limit ${found}
     )
     select * from (
@@ -82,7 +83,7 @@ export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<
   const pageAmong = (products: RawBuilder<unknown>): Promise<Page<Product>> =>
     pageFrom(
       db,
-      sql`(select id, seq, words, price from ${products}) p where ${matches(search)}`,
+      sql`(select ctid, seq, words, price from ${products}) p where ${matches(search)}`,
       search,
     );
 
