@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { STAND_IN_CODE } from '../test-support/fixtures';
 import { checkScreen, expect, test } from './support';
 import { askForCode, signOut } from './support/entry-steps';
@@ -136,10 +137,15 @@ test('a notice shows as a banner that opens its order', async ({ market, openAs 
   await expect(page).toHaveURL(`/shop/order/${order.id}`);
 });
 
-test('a browser checks its copies of the scripts, so that an upgrade reaches it', async ({
+test('a browser keeps only the script that is named by its text, so an upgrade reaches it', async ({
   page,
 }) => {
-  const loading = page.waitForResponse(/\.js$/);
-  await page.goto('/');
-  expect((await loading).headers()['cache-control']).toBe('no-cache');
+  const first = page.waitForResponse(/\/app\.\w+\.js$/);
+  const later = page.waitForResponse(/\/all-screens-\w+\.js$/);
+  const opened = await page.goto('/');
+  expect(opened.headers()['cache-control']).toBe('no-cache');
+  expect((await first).url()).toContain(hash('md5', await (await first).body()));
+  expect((await first).headers()['cache-control']).toContain('immutable');
+  await button(page, /^Shop/).click();
+  expect((await later).headers()['cache-control']).toBe('no-cache');
 });

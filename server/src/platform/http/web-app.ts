@@ -4,9 +4,8 @@ import serveFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../errors';
 
-// Not scripts: Expo names one before it writes in the addresses of the others, so a new build can
-// have different text under the same name.
-const HASHED_FILE = /[.-][0-9a-f]{32}[.@](?!js)/;
+// Not scripts as Expo names them (name-hash.js): a new build can have other text under that name.
+const HASHED_FILE = /\.[0-9a-f]{32}[.@]|-[0-9a-f]{32}\.css/;
 
 /** Serves the app's web export. A browser's unknown path is a screen, so it gets the page. */
 export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
