@@ -21,6 +21,22 @@ test('the cart changes, undoes a removal and survives a restart', async ({ marke
   await expect(phone.getByRole('tab', { name: 'Cart, 3' })).toBeVisible();
 });
 
+test('two browser tabs fill one cart', async ({ market, openAs }) => {
+  const vendor = await market.vendor();
+  const rice = await market.product(vendor, { name: 'Rice' });
+  const beans = await market.product(vendor, { name: 'Beans' });
+  const first = await openAs(await market.customer(), `/shop/product/${rice.id}`);
+  await expect(button(first, 'Add to cart')).toBeVisible();
+  const second = await first.context().newPage();
+  await fillCart(second, [[beans, 2]]);
+
+  await expect(button(first, /2 items/)).toBeVisible();
+  await button(first, 'Add to cart').click();
+  await expect(quantityOf(second, 'Rice')).toHaveText('1');
+  await second.reload();
+  await expect(second.getByRole('tab', { name: 'Cart, 3' })).toBeVisible();
+});
+
 test('a first checkout asks for a name and an address, and keeps the notes', async ({
   market,
   openAs,

@@ -94,7 +94,9 @@ export function tapStock(product: VendorProduct, step: 1 | -1): void {
   const state = useQuickMoves.getState();
   if (figuresWithTaps(state, product).onHand + step < 0) return;
   const last = state.waiting.at(-1);
-  if (last && last.retryKey === openRun && last.productId === product.id && last.delta * step > 0) {
+  // Another browser tab may have sent the run already.
+  const open = last && last.retryKey === openRun && !last.sentAt;
+  if (open && last.productId === product.id && last.delta * step > 0) {
     changeQuickMove(last.retryKey, { delta: last.delta + step });
   } else {
     openRun = randomId();

@@ -2,6 +2,7 @@ import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zu
 import { persist, type PersistStorage, type StorageValue } from 'zustand/middleware';
 
 import { keysStartingWith, readJson, removeEntry, writeJson } from '@/lib/storage';
+import { onWriteElsewhere } from '@/lib/storage/other-tabs';
 import { t } from '@/lib/text';
 
 import { showToast } from './overlays';
@@ -10,7 +11,7 @@ const PREFIX = 'user.';
 
 // Read once at launch, so that a store has its saved state from its first render.
 const saved = new Map<string, StorageValue<unknown>>();
-const stores: { reload: () => unknown; reset: () => void }[] = [];
+const stores = new Map<string, { reload: () => unknown; reset: () => void }>();
 
 const storage: PersistStorage<unknown> = {
   getItem: (key) => saved.get(key) ?? null,
@@ -47,24 +48,29 @@ export function createUserStore<State extends object>(
       migrate,
     }),
   );
-  stores.push({
+  stores.set(PREFIX + name, {
     reload: () => store.persist.rehydrate(),
     reset: () => store.setState(store.getInitialState(), true),
   });
   return store;
 }
 
-export async function loadUserStores(): Promise<void> {
-  await Promise.all(
-    (await keysStartingWith(PREFIX)).map(async (key) => {
-      const value = await readJson<StorageValue<unknown>>(key);
-      if (value) saved.set(key, value);
-    }),
-  );
-  await Promise.all(stores.map((store) => store.reload()));
+async function load(key: string): Promise<void> {
+  const value = await readJson<StorageValue<unknown>>(key);
+  if (value) saved.set(key, value);
+  await stores.get(key)?.reload();
 }
 
+export async function loadUserStores(): Promise<void> {
+  await Promise.all((await keysStartingWith(PREFIX)).map(load));
+}
+
+// A tab that kept its own copy would save it over the other tab's cart or draft.
+onWriteElsewhere((key) => {
+  if (key.startsWith(PREFIX)) void load(key);
+});
+
 export async function clearUserStores(): Promise<void> {
-  for (const store of stores) store.reset();
+  for (const store of stores.values()) store.reset();
   await Promise.all([...saved.keys()].map((key) => storage.removeItem(key)));
 }
