@@ -2,6 +2,61 @@
 @tailwind components;
 @tailwind utilities;
 
+/* For components/kit/elements.web.tsx and Glyph.web.tsx. */
+@layer components {
+  .view {
+    position: relative;
+    z-index: 0;
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    align-items: stretch;
+    min-width: 0;
+    min-height: 0;
+  }
+
+  .control {
+    touch-action: manipulation;
+  }
+
+  .letters {
+    position: relative;
+    font-family: Inter, system-ui, sans-serif;
+    text-align: start;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+  }
+
+  .letters .letters {
+    display: inline;
+  }
+
+  .one-line {
+    max-width: 100%;
+    overflow: clip;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
+  .glyph {
+    position: relative;
+    flex-shrink: 0;
+    width: 1em;
+    height: 1em;
+    font-family: Ionicons;
+    line-height: 1;
+    text-align: center;
+    user-select: none;
+  }
+}
+
+/* Nothing scrolls these, and a browser does less for a box that cannot scroll. */
+.view.overflow-hidden,
+.letters[class*='line-clamp'] {
+  overflow: clip;
+}
+
 /* On a wide window the app keeps a phone's proportions. */
 body {
   background: theme('colors.field');

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Header, OfflineNotice, ScrollScreen, SettingRow } from '@/components/kit';
+import { Header, OfflineNotice, ScrollScreen, SettingRow, View } from '@/components/kit';
 import { t } from '@/lib/text';
 import { useSession } from '@/stores/session';
 

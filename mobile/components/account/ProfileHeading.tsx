@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Heading, IconDisc, Text } from '@/components/kit';
+import { Heading, IconDisc, Text, View } from '@/components/kit';
 
 interface ProfileHeadingProps {
   name: string;

@@ -1,6 +1,5 @@
 import type { Address } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import {
   Button,
@@ -11,6 +10,7 @@ import {
   Screen,
   StatePill,
   Text,
+  View,
 } from '@/components/kit';
 import { toastError, useApiAction } from '@/hooks/use-api-action';
 import { useApiList } from '@/hooks/use-api-query';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { ErrorNotice, FormField } from '@/components/kit';
+import { ErrorNotice, FormField, View } from '@/components/kit';
 import { PinMap } from '@/components/map';
 import type { AddressForm } from '@/hooks/use-address-form';
 import { t } from '@/lib/text';

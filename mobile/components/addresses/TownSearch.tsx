@@ -1,10 +1,9 @@
 import type { Place } from '@marketplace/contract';
 import { limits } from '@marketplace/contract/limits';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
-import { ErrorNotice, SearchPill, SettingRow, Text } from '@/components/kit';
+import { ErrorNotice, SearchPill, SettingRow, Text, View } from '@/components/kit';
 import { useApiQuery } from '@/hooks/use-api-query';
 import type { Point } from '@/lib/location/position';
 import { t } from '@/lib/text';

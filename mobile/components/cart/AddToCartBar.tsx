@@ -1,8 +1,7 @@
 import type { Product } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Button, Icon, Stepper, Text } from '@/components/kit';
+import { Button, Icon, Stepper, Text, View } from '@/components/kit';
 import { mostOf, qtyOf } from '@/lib/cart/lines';
 import { openShopTab } from '@/lib/shop-tabs';
 import { t } from '@/lib/text';

@@ -1,9 +1,8 @@
 import type { Address } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { AddressSheet } from '@/components/addresses/AddressSheet';
-import { Button, ChoiceCard, SectionTitle } from '@/components/kit';
+import { Button, ChoiceCard, SectionTitle, View } from '@/components/kit';
 import { addressLines } from '@/lib/address-text';
 import { t } from '@/lib/text';
 

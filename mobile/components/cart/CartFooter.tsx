@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button, OfflineNotice, Text } from '@/components/kit';
+import { Button, OfflineNotice, Text, View } from '@/components/kit';
 import { useConfig } from '@/hooks/use-config';
 import { useMoney } from '@/hooks/use-money';
 import { useOnline } from '@/hooks/use-online';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { StockBadge } from '@/components/catalog/StockBadge';
 import {
@@ -14,6 +13,7 @@ import {
   Stepper,
   Tappable,
   Text,
+  View,
 } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { photoSource } from '@/lib/api';

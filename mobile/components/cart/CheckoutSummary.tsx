@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AmountRow, Panel, Picture, SectionTitle } from '@/components/kit';
+import { AmountRow, Panel, Picture, SectionTitle, View } from '@/components/kit';
 import { useConfig } from '@/hooks/use-config';
 import { useMoney } from '@/hooks/use-money';
 import { photoSource } from '@/lib/api';

@@ -1,8 +1,7 @@
 import type { PayMethod } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { ChoiceCard, SectionTitle } from '@/components/kit';
+import { ChoiceCard, SectionTitle, View } from '@/components/kit';
 import { useConfig } from '@/hooks/use-config';
 import { t } from '@/lib/text';
 

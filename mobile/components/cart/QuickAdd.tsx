@@ -1,8 +1,7 @@
 import type { Product } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { IconButton, Stepper } from '@/components/kit';
+import { IconButton, Stepper, View } from '@/components/kit';
 import { mostOf, qtyOf } from '@/lib/cart/lines';
 import { t } from '@/lib/text';
 import { addToCart, setLineQty, useCartStore } from '@/stores/cart';

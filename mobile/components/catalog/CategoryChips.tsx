@@ -15,8 +15,7 @@ interface CategoryChipsProps {
 export function CategoryChips({ currentId, onChoose }: CategoryChipsProps): ReactElement {
   const categories = useCategories();
   const row = useRef<ScrollView>(null);
-  const reveal = (id: string, { nativeEvent }: LayoutChangeEvent): void => {
-    if (id !== currentId) return;
+  const reveal = ({ nativeEvent }: LayoutChangeEvent): void => {
     row.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LEAD_IN), animated: false });
   };
 
@@ -25,7 +24,7 @@ export function CategoryChips({ currentId, onChoose }: CategoryChipsProps): Reac
     <View className="min-h-11">
       <SideScroll ref={row}>
         {categories.map(({ id, name }) => (
-          <View key={id} onLayout={(event) => reveal(id, event)}>
+          <View key={id} onLayout={id === currentId ? reveal : undefined}>
             <Chip
               onDark
               role={currentId ? 'radio' : 'button'}

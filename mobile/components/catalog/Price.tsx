@@ -1,8 +1,7 @@
 import type { Product } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/kit';
+import { Text, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { t } from '@/lib/text';
 
@@ -22,7 +21,7 @@ export function Price({ product, large }: { product: Product; large?: boolean })
         <Text
           variant={large ? 'large' : 'caption'}
           color="ink-soft"
-          accessibilityLabel={t('catalog.was', { price: format(former) })}
+          aria-label={t('catalog.was', { price: format(former) })}
           className="line-through"
         >
           {format(former)}

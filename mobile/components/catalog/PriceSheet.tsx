@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Resolver, type ResolverResult, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { Button, FormField, Sheet } from '@/components/kit';
+import { Button, FormField, Sheet, View } from '@/components/kit';
 import { type Money, useMoney } from '@/hooks/use-money';
 import { t } from '@/lib/text';
 

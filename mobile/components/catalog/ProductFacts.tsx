@@ -1,9 +1,8 @@
 import type { Product } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Heading, OfflineNotice, SectionBand, SettingRow, Text } from '@/components/kit';
+import { Heading, OfflineNotice, SectionBand, SettingRow, Text, View } from '@/components/kit';
 import { t } from '@/lib/text';
 
 import { DiscountBadge, Price } from './Price';

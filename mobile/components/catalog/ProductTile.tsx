@@ -1,9 +1,8 @@
 import type { Product } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { QuickAdd } from '@/components/cart/QuickAdd';
-import { Picture, Tappable, Text } from '@/components/kit';
+import { Picture, Tappable, Text, View } from '@/components/kit';
 import { openProduct } from '@/hooks/catalog/open';
 import { photoSource } from '@/lib/api';
 

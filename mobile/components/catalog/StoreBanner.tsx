@@ -1,8 +1,7 @@
 import type { Store } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, Heading, Notice, Text } from '@/components/kit';
+import { Card, Heading, Notice, Text, View } from '@/components/kit';
 import { t } from '@/lib/text';
 
 import { storeDetail, StoreLogo, StoreStanding } from './StoreParts';

@@ -1,9 +1,8 @@
 import type { Store } from '@marketplace/contract';
 import { limits } from '@marketplace/contract/limits';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, PagedList, SearchPill, Text } from '@/components/kit';
+import { Card, PagedList, SearchPill, Text, View } from '@/components/kit';
 import { useSearchText } from '@/hooks/catalog/use-search-text';
 import { useApiList } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';

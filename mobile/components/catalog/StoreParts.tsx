@@ -1,8 +1,7 @@
 import type { Store } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Icon, Picture, StatePill, Text } from '@/components/kit';
+import { Icon, Picture, StatePill, Text, View } from '@/components/kit';
 import { photoSource } from '@/lib/api';
 import { t } from '@/lib/text';
 

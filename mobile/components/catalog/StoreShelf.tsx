@@ -1,9 +1,9 @@
 import type { Store } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
-import { Button, Gradient, QueryView, SectionTitle, Tappable, Text } from '@/components/kit';
+import { Button, Gradient, QueryView, SectionTitle, Tappable, Text, View } from '@/components/kit';
 import { openStore } from '@/hooks/catalog/open';
 import type { ApiList } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';

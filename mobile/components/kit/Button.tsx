@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { colors, type ColorName } from '@/constants/tokens';
+import { View } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -94,8 +95,7 @@ export function IconButton({
       className="h-11 w-11 items-center justify-center"
     >
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full ${disabled ? 'opacity-30' : 'opacity-100'}`}
-        style={fill && { backgroundColor: colors[fill] }}
+        className={`h-9 w-9 items-center justify-center rounded-full ${disabled ? 'opacity-30' : 'opacity-100'} ${fill ? `bg-${fill}` : ''}`}
       >
         <Icon name={icon} size={fill ? 20 : 24} color={color} />
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './elements';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Heading, Text } from './Text';

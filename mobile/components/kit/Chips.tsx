@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { View } from './elements';
 import { Icon, type IconName } from './Icon';
 import type { ChoiceProps } from './Select';
 import { Tappable } from './Tappable';

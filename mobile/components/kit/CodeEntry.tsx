@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
+import { View } from './elements';
 import { FieldError } from './Field';
 import { Text } from './Text';
 

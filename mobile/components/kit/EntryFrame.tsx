@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from './elements';
 import { BackButton, ScreenStatusBar, type Back } from './Header';
 import { ScrollScreen } from './Screen';
 import { Heading, Text } from './Text';

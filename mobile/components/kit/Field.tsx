@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { fontFamily } from '@/lib/fonts';
 import { t } from '@/lib/text';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,7 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { headerGradient } from '@/constants/tokens';
+import type { ViewProps } from './element-props';
+import { View } from './elements';
 
 export function Gradient({ className = '', children, ...props }: ViewProps): ReactElement {
   return (

@@ -2,11 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { router, type Href } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '@/constants/tokens';
 import { t } from '@/lib/text';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { Gradient } from './Gradient';
 import { Heading, Text } from './Text';
 

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
-import { colors, type ColorName } from '@/constants/tokens';
+import type { ReactElement } from 'react';
+import type { ColorName } from '@/constants/tokens';
+import { View } from './elements';
+import { Glyph, type GlyphProps } from './Glyph';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = GlyphProps['name'];
 
 interface IconProps {
   name: IconName;
@@ -13,11 +13,7 @@ interface IconProps {
 
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'ink-body' }: IconProps): ReactElement {
-  return (
-    <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
-      <Ionicons name={name} size={size} color={colors[color]} />
-    </View>
-  );
+  return <Glyph name={name} size={size} color={color} />;
 }
 
 export function IconDisc({
@@ -28,8 +24,8 @@ export function IconDisc({
 }: IconProps & { fill?: ColorName }): ReactElement {
   return (
     <View
-      className="items-center justify-center rounded-full"
-      style={{ width: size, height: size, backgroundColor: colors[fill] }}
+      className={`items-center justify-center rounded-full bg-${fill}`}
+      style={{ width: size, height: size }}
     >
       <Icon name={name} size={Math.round(size * 0.52)} color={color} />
     </View>

@@ -1,9 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { colors } from '@/constants/tokens';
 import { t } from '@/lib/text';
 import { Button } from './Button';
+import { View } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -39,8 +38,7 @@ export function Notice({
     <View
       role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
       aria-live="polite"
-      className="flex-row gap-2 rounded-xl p-3"
-      style={{ backgroundColor: colors[fill] }}
+      className={`flex-row gap-2 rounded-xl p-3 bg-${fill}`}
     >
       <Icon name={icon} color={text} />
       <View className="flex-1 items-start gap-0.5">

@@ -1,8 +1,9 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type FlatListProps } from 'react-native';
+import type { FlatListProps } from 'react-native';
 import { colors, type ColorName } from '@/constants/tokens';
 import { t } from '@/lib/text';
+import { View } from './elements';
 import { ErrorNotice, Notice } from './Notice';
 import { EmptyState, LoadingState, QueryPlaceholder, type EmptyStateProps } from './States';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -77,12 +78,13 @@ export function PagedList<Item>({
   const stale = data !== undefined && (query.isPaused || query.isRefetchError);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]));
   const onViewableItemsChanged = useRowsInView(onRowsInView);
+  const sides = { paddingLeft: gap / 2, paddingRight: gap / 2 };
   const cell = {
     width: `${100 / columns}%`,
-    paddingHorizontal: gap / 2,
+    ...sides,
     marginBottom: gap,
   } as const;
-  const fullWidth = { paddingHorizontal: gap / 2, gap };
+  const fullWidth = { ...sides, gap };
 
   // The list reports its end only once, so the next page takes over from a refetch under way.
   const loadMore = (): void => {
@@ -99,7 +101,7 @@ export function PagedList<Item>({
       renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
       ListHeaderComponent={
         header || stale ? (
-          <View style={[fullWidth, { marginBottom: gap }]}>
+          <View style={{ ...fullWidth, marginBottom: gap }}>
             {stale && <StaleNotice query={query} />}
             {header}
           </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from './elements';
 import { Icon, type IconName } from './Icon';
 import { PictureImage } from './PictureImage';
 

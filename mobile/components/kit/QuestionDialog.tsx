@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal } from 'react-native';
 import { useOverlayStore } from '@/stores/overlays';
 import { Button } from './Button';
+import { View } from './elements';
 import { Heading, Text } from './Text';
 
 /** Stands in for the system's alert in a browser. */

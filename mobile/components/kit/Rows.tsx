@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ColorName } from '@/constants/tokens';
+import { View } from './elements';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, type ColorName } from '@/constants/tokens';
 import { AboveKeyboard } from './AboveKeyboard';
+import { View } from './elements';
 import { PinnedFooter } from './PinnedFooter';
 import { usePullToRefresh } from './use-pull-to-refresh';
 

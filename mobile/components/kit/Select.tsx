@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { t } from '@/lib/text';
+import { View } from './elements';
 import { FieldFrame, SearchPill, type FieldFrameProps } from './Field';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';

@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Modal, Platform, View } from 'react-native';
+import { Animated, Modal, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/lib/text';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { Overlays } from './Overlays';
 import { ScrollArea } from './Screen';
 import { SwipeDown } from './SwipeDown';
@@ -61,7 +62,8 @@ export function Sheet({
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
-            style={{ flexGrow: 1, minHeight: top + 48 }}
+            className="grow"
+            style={{ minHeight: top + 48 }}
           />
           <Rise>
             <View

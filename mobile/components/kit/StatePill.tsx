@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { colors } from '@/constants/tokens';
+import { View } from './elements';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
@@ -9,7 +8,7 @@ export function StatePill({ label, tone }: { label: string; tone: Tone }): React
   // The outer row keeps the pill as narrow as its label, in a row or a column alike.
   return (
     <View className="flex-row">
-      <View className="shrink rounded-full px-2.5 py-1" style={{ backgroundColor: colors[fill] }}>
+      <View className={`shrink rounded-full px-2.5 py-1 bg-${fill}`}>
         <Text variant="caption" weight="semibold" color={text} numberOfLines={1}>
           {label}
         </Text>

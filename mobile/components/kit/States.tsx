@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { t } from '@/lib/text';
 import { Button } from './Button';
+import { View } from './elements';
 import { IconDisc, type IconName } from './Icon';
 import { Heading, Text } from './Text';
 import { TONES, type Tone } from './tones';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { t } from '@/lib/text';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { Text } from './Text';
 
 interface StepperProps {

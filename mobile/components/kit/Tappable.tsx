@@ -1,8 +1,10 @@
 import { type ReactElement, useId } from 'react';
-import { type GestureResponderEvent, Pressable, type PressableProps } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
+import type { ControlProps } from './element-props';
+import { Control } from './elements';
 import { isSecondTap } from './second-tap';
 
-interface TappableProps extends PressableProps {
+interface TappableProps extends ControlProps {
   /** Takes every tap of a run, also one that began on the control that it replaced. */
   repeats?: boolean;
 }
@@ -24,11 +26,11 @@ export function Tappable({
   function press(event: GestureResponderEvent): void {
     if (isSecondTap(event) && !repeats && identity !== lastPressed) return;
     lastPressed = identity;
-    onPress?.(event);
+    onPress(event);
   }
 
   return (
-    <Pressable
+    <Control
       role="button"
       className={`active:opacity-60 ${className}`}
       onPress={press}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { colors, type ColorName } from '@/constants/tokens';
-import { fontFamily } from '@/lib/fonts';
+import type { ColorName } from '@/constants/tokens';
+import type { LettersProps } from './element-props';
+import { Letters } from './elements';
 
 const WEIGHTS = { regular: 'font-normal', semibold: 'font-semibold', bold: 'font-bold' };
 type Weight = keyof typeof WEIGHTS;
@@ -18,7 +18,7 @@ const VARIANTS = {
   caption: ['text-xs', 'regular', 'ink-soft'],
 } satisfies Record<string, [size: string, Weight, ColorName]>;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends LettersProps {
   variant?: keyof typeof VARIANTS;
   weight?: Weight;
   color?: ColorName;
@@ -29,15 +29,12 @@ export function Text({
   weight,
   color,
   className = '',
-  style,
   ...props
 }: TextProps): ReactElement {
   const [size, usualWeight, usualColor] = VARIANTS[variant];
   return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      className={`min-w-0 ${size} ${WEIGHTS[weight ?? usualWeight]} ${className}`}
-      style={[{ fontFamily, color: colors[color ?? usualColor] }, style]}
+    <Letters
+      className={`min-w-0 ${size} ${WEIGHTS[weight ?? usualWeight]} text-${color ?? usualColor} ${className}`}
       {...props}
     />
   );

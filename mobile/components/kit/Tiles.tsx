@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { colors, type ColorName } from '@/constants/tokens';
+import type { ColorName } from '@/constants/tokens';
+import { View } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text, type TextProps } from './Text';
@@ -44,10 +44,7 @@ export function FigureTile({
   const box = `min-h-28 gap-1 overflow-hidden border p-4 ${FIGURE_LOOKS[variant]} ${className}`;
   const content = (
     <>
-      <View
-        className="absolute -bottom-9 -right-9 h-[72px] w-[72px] rounded-full"
-        style={{ backgroundColor: colors[corner] }}
-      />
+      <View className={`absolute -bottom-9 -right-9 h-[72px] w-[72px] rounded-full bg-${corner}`} />
       <View className="flex-row items-start gap-2">
         <Text variant="label" color="ink-body" className="flex-1">
           {label}
@@ -97,10 +94,7 @@ export function CountTile({
   onPress,
 }: CountTileProps): ReactElement {
   const { text, fill } = TONES[tone];
-  const look = {
-    className: 'min-h-14 flex-1 justify-center rounded-xl border-2 py-1.5 pl-2 pr-1',
-    style: { backgroundColor: colors[fill], borderColor: colors[selected ? text : fill] },
-  };
+  const look = `min-h-14 flex-1 justify-center rounded-xl border-2 py-1.5 pl-2 pr-1 bg-${fill} border-${selected ? text : fill}`;
   const content = (
     <>
       <Text
@@ -124,12 +118,12 @@ export function CountTile({
       aria-checked={selected}
       aria-label={`${label}: ${count}`}
       onPress={() => onPress()}
-      {...look}
+      className={look}
     >
       {content}
     </Tappable>
   ) : (
-    <View accessible {...look}>
+    <View accessible className={look}>
       {content}
     </View>
   );

@@ -1,5 +1,8 @@
 import { createContext, memo, use, type ReactElement } from 'react';
-import { type CellRendererProps, FlatList, type FlatListProps, View } from 'react-native';
+import { type CellRendererProps, FlatList, type FlatListProps, Platform, View } from 'react-native';
+
+/** A browser lays out and paints the rows that are out of sight too. */
+const SCREENFULS_KEPT = Platform.OS === 'web' ? 3 : 5;
 
 interface RowProps<Item> {
   item: Item;
@@ -43,7 +46,7 @@ export function VirtualList<Item>({ renderItem, ...list }: VirtualListProps<Item
       <FlatList
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
+        windowSize={SCREENFULS_KEPT}
         maxToRenderPerBatch={2}
         updateCellsBatchingPeriod={10}
         CellRendererComponent={SteadyCell}

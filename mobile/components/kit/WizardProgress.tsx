@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { t } from '@/lib/text';
+import { View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,7 +1,13 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type {
+  BottomTabBarButtonProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/tokens';
 import { fontFamily } from '@/lib/fonts';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 
 export const TAB_BAR_HEIGHT = 58;
@@ -26,8 +32,22 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
       marginHorizontal: -5,
       maxWidth: 120,
     },
-    tabBarBadgeStyle: { fontFamily, fontSize: 12, backgroundColor: colors.brand },
   };
+}
+
+/** The navigator's own badge is an option, and a changed option renders all of its screens. */
+export function CountedTab({
+  count,
+  children,
+  ...button
+}: BottomTabBarButtonProps & { count: number }): ReactElement {
+  const title = button['aria-label'];
+  return (
+    <PlatformPressable {...button} aria-label={count > 0 ? `${title}, ${count}` : title}>
+      {children}
+      <CountBadge count={count} className="left-1/2 top-0.5 ml-0.5" />
+    </PlatformPressable>
+  );
 }
 
 /** One tab: its icon is filled while chosen, and a count above zero shows as a badge. */
@@ -38,8 +58,8 @@ export function tabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: count > 0 ? `${title}, ${count}` : title,
-    tabBarBadge: count > 99 ? '99+' : count || undefined,
+    tabBarAccessibilityLabel: title,
+    tabBarButton: (button) => <CountedTab {...button} count={count} />,
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? icon : `${icon}-outline`}

@@ -1,7 +1,6 @@
 import { createElement, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/kit';
+import { Text, View } from '@/components/kit';
 import { t } from '@/lib/text';
 
 import { loadTiledMap } from './load-tiled-map';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { IconDisc, type IconName } from '@/components/kit';
+import { IconDisc, type IconName, View } from '@/components/kit';
 import type { ColorName } from '@/constants/tokens';
 import type { Point } from '@/lib/location/position';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/kit';
+import { Text, View } from '@/components/kit';
 import type { Point } from '@/lib/location/position';
 import { t } from '@/lib/text';
 

@@ -1,9 +1,8 @@
 import type { OrderAddress, Position } from '@marketplace/contract';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/kit';
+import { Text, View } from '@/components/kit';
 import { useNow } from '@/hooks/use-now';
 import { addressLines } from '@/lib/address-text';
 import { t } from '@/lib/text';

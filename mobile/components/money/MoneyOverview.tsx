@@ -1,8 +1,7 @@
 import type { Earnings, Settlement } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { FigureTile, Header, PagedList, Screen, SectionTitle } from '@/components/kit';
+import { FigureTile, Header, PagedList, Screen, SectionTitle, View } from '@/components/kit';
 import { useApiList, useApiQuery } from '@/hooks/use-api-query';
 import { useMoney } from '@/hooks/use-money';
 import { t } from '@/lib/text';

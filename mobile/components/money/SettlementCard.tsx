@@ -1,8 +1,7 @@
 import type { Settlement } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AmountRow, Card, Icon, StatePill, Text } from '@/components/kit';
+import { AmountRow, Card, Icon, StatePill, Text, View } from '@/components/kit';
 import { useDates } from '@/hooks/use-dates';
 import { useMoney } from '@/hooks/use-money';
 import { t } from '@/lib/text';

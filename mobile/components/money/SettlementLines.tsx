@@ -1,9 +1,9 @@
 import type { SettlementLine } from '@marketplace/contract';
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
-import { Card, Header, QueryView, Screen, Text } from '@/components/kit';
+import { Card, Header, QueryView, Screen, Text, View } from '@/components/kit';
 import { usePullToRefresh } from '@/components/kit/use-pull-to-refresh';
 import { orderName } from '@/components/orders/order-text';
 import { useApiQuery } from '@/hooks/use-api-query';

@@ -1,9 +1,8 @@
 import type { OrderDetail } from '@marketplace/contract';
 import { onTheRoadStatuses } from '@marketplace/contract/order-flow';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Notice, OfflineNotice, SectionBand, SettingRow } from '@/components/kit';
+import { Notice, OfflineNotice, SectionBand, SettingRow, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { addressLines } from '@/lib/address-text';
 import { stageOf } from '@/lib/order-progress';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/kit';
+import { Text, View } from '@/components/kit';
 import { t } from '@/lib/text';
 
 /** The code is never saved on the device, so after a restart offline there is none to show. */

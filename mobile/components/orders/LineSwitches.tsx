@@ -1,8 +1,7 @@
 import type { StockFollowUp } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { SwitchRow } from '@/components/kit';
+import { SwitchRow, View } from '@/components/kit';
 
 type Line = StockFollowUp['lines'][number];
 

@@ -1,8 +1,7 @@
 import type { Order, PayStatus } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AmountRow, SectionBand, StatePill, Text, type Tone } from '@/components/kit';
+import { AmountRow, SectionBand, StatePill, Text, type Tone, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { hasEnded } from '@/lib/order-progress';
 import { t } from '@/lib/text';

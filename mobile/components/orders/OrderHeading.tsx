@@ -1,8 +1,7 @@
 import type { Order } from '@marketplace/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Heading, Text } from '@/components/kit';
+import { Heading, Text, View } from '@/components/kit';
 import { useDates } from '@/hooks/use-dates';
 
 import { OrderPill } from './OrderPill';

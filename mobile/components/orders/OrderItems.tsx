@@ -1,8 +1,7 @@
 import type { Order } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Picture, SectionBand, Text } from '@/components/kit';
+import { Picture, SectionBand, Text, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { photoSource } from '@/lib/api';
 import { t } from '@/lib/text';

@@ -1,9 +1,8 @@
 import type { Order } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, Text } from '@/components/kit';
+import { Card, Text, View } from '@/components/kit';
 import { useDates } from '@/hooks/use-dates';
 import { useMoney } from '@/hooks/use-money';
 

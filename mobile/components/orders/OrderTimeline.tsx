@@ -1,8 +1,7 @@
 import type { Order } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Icon, type IconName, SectionBand, Text } from '@/components/kit';
+import { Icon, type IconName, SectionBand, Text, View } from '@/components/kit';
 import type { ColorName } from '@/constants/tokens';
 import { useDates } from '@/hooks/use-dates';
 import { timelineOf, type TimelineStep } from '@/lib/order-progress';

@@ -1,8 +1,7 @@
 import type { Order, RouteInput } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button, Card, ErrorNotice, IconDisc, Notice, Text } from '@/components/kit';
+import { Button, Card, ErrorNotice, IconDisc, Notice, Text, View } from '@/components/kit';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useConfig } from '@/hooks/use-config';
 import { useDates } from '@/hooks/use-dates';

@@ -1,9 +1,8 @@
 import type { Order } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, Icon, Picture, Text } from '@/components/kit';
+import { Card, Icon, Picture, Text, View } from '@/components/kit';
 import { useDates } from '@/hooks/use-dates';
 import { useMoney } from '@/hooks/use-money';
 import { photoSource } from '@/lib/api';

@@ -1,8 +1,7 @@
 import type { Order } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { SectionTitle } from '@/components/kit';
+import { SectionTitle, View } from '@/components/kit';
 import { useApiAction } from '@/hooks/use-api-action';
 import { t } from '@/lib/text';
 

@@ -1,9 +1,8 @@
 import type { Order } from '@marketplace/contract';
 import { nextStatuses } from '@marketplace/contract/order-flow';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/kit';
+import { Button, View } from '@/components/kit';
 import { toastError, useApiAction } from '@/hooks/use-api-action';
 import { useOnline } from '@/hooks/use-online';
 import { t } from '@/lib/text';

@@ -1,8 +1,7 @@
 import type { Delivery } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button, Card, SettingRow, StatePill, Text } from '@/components/kit';
+import { Button, Card, SettingRow, StatePill, Text, View } from '@/components/kit';
 import { orderSummary } from '@/components/orders/order-text';
 import { toastError, useApiAction } from '@/hooks/use-api-action';
 import { useMoney } from '@/hooks/use-money';

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { SwitchRow } from '@/components/kit';
+import { SwitchRow, View } from '@/components/kit';
 import { toastError, useApiAction } from '@/hooks/use-api-action';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useOnline } from '@/hooks/use-online';

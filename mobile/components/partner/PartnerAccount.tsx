@@ -1,11 +1,10 @@
 import type { PartnerProfile } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { DeletionRow } from '@/components/account/DeletionRow';
 import { NotificationRow } from '@/components/account/NotificationRow';
 import { ProfileHeading } from '@/components/account/ProfileHeading';
-import { SettingRow } from '@/components/kit';
+import { SettingRow, View } from '@/components/kit';
 import { t } from '@/lib/text';
 
 import { OnlineSwitch } from './OnlineSwitch';

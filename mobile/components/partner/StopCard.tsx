@@ -1,9 +1,8 @@
 import type { Delivery } from '@marketplace/contract';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, IconButton, Text } from '@/components/kit';
+import { Card, IconButton, Text, View } from '@/components/kit';
 import { toastError } from '@/hooks/use-api-action';
 import { addressLines } from '@/lib/address-text';
 import { t } from '@/lib/text';

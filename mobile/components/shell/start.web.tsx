@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/lib/fonts';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';

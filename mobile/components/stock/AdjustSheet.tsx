@@ -2,7 +2,6 @@ import type { VendorProduct } from '@marketplace/contract';
 import { limits } from '@marketplace/contract/limits';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
 
 import {
   Button,
@@ -16,6 +15,7 @@ import {
   SegmentedControl,
   Sheet,
   Text,
+  View,
 } from '@/components/kit';
 import { type AdjustmentForm, useAdjustment } from '@/hooks/stock/use-adjustment';
 import { useFreshProduct } from '@/hooks/stock/use-fresh-product';

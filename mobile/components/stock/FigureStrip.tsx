@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/kit';
+import { Text, View } from '@/components/kit';
 import type { Figures } from '@/lib/stock/figures';
 import { figureText, t } from '@/lib/text';
 

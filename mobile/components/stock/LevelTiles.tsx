@@ -1,8 +1,7 @@
 import { type StockLevel, stockLevels } from '@marketplace/contract/stock-rules';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { CountTile } from '@/components/kit';
+import { CountTile, View } from '@/components/kit';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';
 

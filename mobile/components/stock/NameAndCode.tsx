@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/kit';
+import { Text, View } from '@/components/kit';
 
 /** A product's name over a line of detail, filling the room that its row leaves. */
 export function NameAndCode({

@@ -1,9 +1,8 @@
 import type { VendorProduct } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button, ErrorNotice, Heading, SettingRow, Text } from '@/components/kit';
+import { Button, ErrorNotice, Heading, SettingRow, Text, View } from '@/components/kit';
 import { useApiList } from '@/hooks/use-api-query';
 import { figureText, t } from '@/lib/text';
 

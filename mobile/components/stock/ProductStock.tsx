@@ -1,9 +1,8 @@
 import type { VendorProduct } from '@marketplace/contract';
 import { type MoveKind, shortBy } from '@marketplace/contract/stock-rules';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Button, Notice, SectionTitle } from '@/components/kit';
+import { Button, Notice, SectionTitle, View } from '@/components/kit';
 import { useLiveProduct } from '@/hooks/stock/use-live-product';
 import { t } from '@/lib/text';
 

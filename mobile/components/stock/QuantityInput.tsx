@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
-import { IconButton } from '@/components/kit';
+import { IconButton, View } from '@/components/kit';
 import { colors } from '@/constants/tokens';
 import { fontFamily } from '@/lib/fonts';
 import { stepped } from '@/lib/stock/typed-values';

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
 
-import { Button, Icon, type IconName, Notice, Text } from '@/components/kit';
+import { Button, Icon, type IconName, Notice, Text, View } from '@/components/kit';
 import type { ColorName } from '@/constants/tokens';
 import { useUndoBatch } from '@/hooks/stock/use-undo-batch';
 import { useOnline } from '@/hooks/use-online';

@@ -1,8 +1,7 @@
 import type { VendorProduct } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { IconButton, Tappable, Text } from '@/components/kit';
+import { IconButton, Tappable, Text, View } from '@/components/kit';
 import { useLiveProduct } from '@/hooks/stock/use-live-product';
 import { tick } from '@/lib/haptics';
 import { codeOf } from '@/lib/stock/codes';

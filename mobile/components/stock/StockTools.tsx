@@ -1,8 +1,7 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { IconDisc, type IconName, Tappable, Text } from '@/components/kit';
+import { IconDisc, type IconName, Tappable, Text, View } from '@/components/kit';
 import { t } from '@/lib/text';
 import { useCountSheet } from '@/stores/count-sheet';
 import { useDeliveryDraft } from '@/stores/delivery-draft';

@@ -1,9 +1,8 @@
 import type { StockSummary } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AmountRow, FigureTile, Notice, Panel, SettingRow, Text } from '@/components/kit';
+import { AmountRow, FigureTile, Notice, Panel, SettingRow, Text, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { t } from '@/lib/text';
 

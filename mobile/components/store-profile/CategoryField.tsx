@@ -1,9 +1,8 @@
 import { limits } from '@marketplace/contract/limits';
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { FieldError, FilterChips, QueryView, Text } from '@/components/kit';
+import { FieldError, FilterChips, QueryView, Text, View } from '@/components/kit';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';
 

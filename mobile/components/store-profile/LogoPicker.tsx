@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Button, type IconName, Picture } from '@/components/kit';
+import { Button, type IconName, Picture, View } from '@/components/kit';
 import { toastError } from '@/hooks/use-api-action';
 import { useOnShown } from '@/hooks/use-on-shown';
 import { checkPhotoSize, type PickedPhoto, pickPhotos, recoverPickedPhotos } from '@/lib/photos';

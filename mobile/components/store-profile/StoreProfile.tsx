@@ -1,6 +1,5 @@
 import type { OwnStore } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { DeletionRow } from '@/components/account/DeletionRow';
 import { NotificationRow } from '@/components/account/NotificationRow';
@@ -13,6 +12,7 @@ import {
   ScrollScreen,
   SettingRow,
   SwitchRow,
+  View,
 } from '@/components/kit';
 import { toastError, useApiAction } from '@/hooks/use-api-action';
 import { useApiQuery } from '@/hooks/use-api-query';

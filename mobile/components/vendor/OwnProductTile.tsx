@@ -1,9 +1,8 @@
 import type { VendorProduct } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, Picture, Text } from '@/components/kit';
+import { Card, Picture, Text, View } from '@/components/kit';
 import { LevelPill } from '@/components/stock/LevelPill';
 import { useLiveProduct } from '@/hooks/stock/use-live-product';
 import { useMoney } from '@/hooks/use-money';

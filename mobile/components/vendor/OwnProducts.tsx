@@ -1,9 +1,8 @@
 import { limits } from '@marketplace/contract/limits';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Button, FilterChips, Header, PagedList, Screen, SearchPill } from '@/components/kit';
+import { Button, FilterChips, Header, PagedList, Screen, SearchPill, View } from '@/components/kit';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useLongList } from '@/hooks/stock/use-long-list';
 import { useSearchText } from '@/hooks/catalog/use-search-text';

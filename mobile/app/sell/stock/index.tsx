@@ -2,9 +2,8 @@ import type { VendorProduct } from '@marketplace/contract';
 import { stockLevels } from '@marketplace/contract/stock-rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Header, IconButton, Screen } from '@/components/kit';
+import { Header, IconButton, Screen, View } from '@/components/kit';
 import { AdjustSheet } from '@/components/stock/AdjustSheet';
 import { LevelTiles } from '@/components/stock/LevelTiles';
 import { QuickMoveBar } from '@/components/stock/QuickMoveBar';

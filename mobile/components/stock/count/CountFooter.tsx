@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button, Text } from '@/components/kit';
+import { Button, Text, View } from '@/components/kit';
 import { useOnline } from '@/hooks/use-online';
 import { t } from '@/lib/text';
 import { findMistake, useCountDraft } from '@/stores/count-draft';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { FieldError, Icon } from '@/components/kit';
+import { FieldError, Icon, View } from '@/components/kit';
 import { useDates } from '@/hooks/use-dates';
 import { codeOf } from '@/lib/stock/codes';
 import type { SheetProduct } from '@/lib/stock/count-sheet';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import {
   Button,
@@ -9,6 +8,7 @@ import {
   Screen,
   SegmentedControl,
   Text,
+  View,
 } from '@/components/kit';
 import { countViews, useCountFinder } from '@/hooks/stock/use-count-finder';
 import { t } from '@/lib/text';

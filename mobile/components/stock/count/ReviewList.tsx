@@ -1,8 +1,7 @@
 import type { CountedLine } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { AmountRow, CountTile, Text } from '@/components/kit';
+import { AmountRow, CountTile, Text, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import type { CountReview } from '@/lib/stock/count-review';
 import { changeText } from '@/lib/stock/figures';

@@ -1,8 +1,7 @@
 import type { CountedLine } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { IconButton, Notice, Text } from '@/components/kit';
+import { IconButton, Notice, Text, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { changeText } from '@/lib/stock/figures';
 import { t } from '@/lib/text';

@@ -1,9 +1,8 @@
 import type { StockMove } from '@marketplace/contract';
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Icon, IconDisc, StatePill, Tappable, Text } from '@/components/kit';
+import { Icon, IconDisc, StatePill, Tappable, Text, View } from '@/components/kit';
 import { useDates } from '@/hooks/use-dates';
 import { changeText } from '@/lib/stock/figures';
 import { t } from '@/lib/text';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, Field, FieldError, IconButton, Text } from '@/components/kit';
+import { Card, Field, FieldError, IconButton, Text, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { type DeliveryLine, typedCost } from '@/lib/stock/delivery';
 import { problemWith, typedUnits } from '@/lib/stock/typed-values';

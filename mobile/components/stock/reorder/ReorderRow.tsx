@@ -1,9 +1,8 @@
 import type { ReorderLine } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Tappable, Text } from '@/components/kit';
+import { Tappable, Text, View } from '@/components/kit';
 import { forecastText } from '@/lib/stock/reorder';
 import { figureText, t } from '@/lib/text';
 

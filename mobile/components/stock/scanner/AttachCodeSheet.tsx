@@ -1,9 +1,8 @@
 import type { VendorProduct } from '@marketplace/contract';
 import { limits } from '@marketplace/contract/limits';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { ErrorNotice, SearchPill, Sheet } from '@/components/kit';
+import { ErrorNotice, SearchPill, Sheet, View } from '@/components/kit';
 import { useSearchText } from '@/hooks/catalog/use-search-text';
 import { useApiAction } from '@/hooks/use-api-action';
 import { t } from '@/lib/text';

@@ -1,8 +1,8 @@
 import { type BarcodeScanningResult, CameraView, useCameraPermissions } from 'expo-camera';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { IconButton, Notice } from '@/components/kit';
+import { IconButton, Notice, View } from '@/components/kit';
 import { useScreenFocused } from '@/hooks/use-screen-focused';
 import { openAppSettings } from '@/lib/location/position';
 import { t } from '@/lib/text';

@@ -1,8 +1,8 @@
 import { limits } from '@marketplace/contract/limits';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { IconButton, SearchPill } from '@/components/kit';
+import { IconButton, SearchPill, View } from '@/components/kit';
 import type { SearchText } from '@/hooks/catalog/use-search-text';
 import type { CodeLookup } from '@/hooks/stock/use-code-lookup';
 import { t } from '@/lib/text';

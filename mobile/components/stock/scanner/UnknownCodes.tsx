@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Button, Notice } from '@/components/kit';
+import { Button, Notice, View } from '@/components/kit';
 import type { CodeLookup } from '@/hooks/stock/use-code-lookup';
 import { t } from '@/lib/text';
 

@@ -1,9 +1,8 @@
 import type { Dashboard } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { FigureTile } from '@/components/kit';
+import { FigureTile, View } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { figureText, t } from '@/lib/text';
 

@@ -1,8 +1,7 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button, ErrorNotice, SectionTitle, Text } from '@/components/kit';
+import { Button, ErrorNotice, SectionTitle, Text, View } from '@/components/kit';
 import type { ApiQuery } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';
 

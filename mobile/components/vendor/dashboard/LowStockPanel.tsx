@@ -1,9 +1,8 @@
 import type { VendorProduct } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { StatePill, Tappable, Text } from '@/components/kit';
+import { StatePill, Tappable, Text, View } from '@/components/kit';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';
 

@@ -1,6 +1,6 @@
 import { limits } from '@marketplace/contract/limits';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import {
   Button,
@@ -11,6 +11,7 @@ import {
   Tappable,
   Text,
   UploadBox,
+  View,
 } from '@/components/kit';
 import { colors } from '@/constants/tokens';
 import type { PhotoUploads } from '@/hooks/stock/use-photo-uploads';

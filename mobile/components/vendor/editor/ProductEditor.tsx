@@ -1,7 +1,6 @@
 import type { VendorProduct } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import {
   Button,
@@ -12,6 +11,7 @@ import {
   OfflineNotice,
   ScrollScreen,
   useLeaveGuard,
+  View,
 } from '@/components/kit';
 import { useProductForm } from '@/hooks/stock/use-product-form';
 import { useApiAction } from '@/hooks/use-api-action';
