@@ -18,6 +18,7 @@ test('the chosen role is kept until it is changed', async ({ page }) => {
   await button(page, /^Shop/).click();
   await expect(heading(page, 'Sign in to shop')).toBeVisible();
   await expect(page.getByText('This is a demo')).toBeVisible();
+  expect(await page.getByText('No text is sent').innerText()).toMatch(/with the code 123456\.$/);
   await checkScreen(page, 'entry-phone');
 });
 
@@ -89,6 +90,26 @@ test('a vendor signs in, after a wrong password', async ({ page, market }) => {
   await field(page, 'Password').fill(vendor.password);
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL('/sell');
+});
+
+test('a vendor with a one-time password is asked for one of their own', async ({
+  page,
+  market,
+}) => {
+  const vendor = await market.vendor();
+  const given = (await market.run(['reset-password', vendor.email])).stdout.trim();
+  await startAs(page, 'Sell');
+  await fillIn(page, { 'E-mail': vendor.email, Password: given });
+  await button(page, 'Sign in').click();
+  await button(page, 'Close').click();
+  await expect(page.getByText('Choose a new password')).toBeVisible();
+  await checkScreen(page, 'entry-one-time-password');
+
+  await button(page, 'Change password').click();
+  await fillIn(page, { 'Current password': given, 'New password': 'a password of my own' });
+  await button(page, 'Save').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await expect(page.getByText('Choose a new password')).toBeHidden();
 });
 
 test('registration checks each step, and asks before it is abandoned', async ({ page }) => {

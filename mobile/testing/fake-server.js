@@ -46,6 +46,7 @@ export const userNamed = (uid, changes) => ({
   status: 'approved',
   notificationsEnabled: true,
   deletionRequested: false,
+  mustChangePassword: false,
   createdAt: '2026-01-01T00:00:00Z',
   ...changes,
 });

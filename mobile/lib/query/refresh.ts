@@ -15,7 +15,7 @@ const READS: Record<Subject, RegExp> = {
 };
 
 const WRITES: [RegExp, Subject[]][] = [
-  [/ \/(me|deletion-requests|vendor\/store|partner\/profile)$/, ['account']],
+  [/ \/(me|me\/password|deletion-requests|vendor\/store|partner\/profile)$/, ['account']],
   [/ \/addresses/, ['addresses']],
   [/ \/orders/, ['orders', 'stock']],
   [/ \/(vendor\/products|stock-|imports\/:id\/apply)/, ['stock']],

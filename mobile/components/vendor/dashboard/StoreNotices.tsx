@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Notice, OfflineNotice } from '@/components/kit';
 import { RefusedTap } from '@/components/stock/QuickMoveBar';
+import { OneTimePasswordNotice } from '@/components/store-profile/OneTimePasswordNotice';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';
 
@@ -15,6 +16,7 @@ export function StoreNotices(): ReactElement {
   return (
     <>
       <OfflineNotice />
+      <OneTimePasswordNotice />
       <RefusedTap />
       {store?.isOpen === false && (
         <Notice

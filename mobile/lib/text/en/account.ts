@@ -53,6 +53,8 @@ export const account = {
     fromLibrary: 'Choose from the library',
     removeLogo: 'Remove the logo',
     changePassword: 'Change password',
+    oneTimeTitle: 'Choose a new password',
+    oneTimeMessage: 'The one that the operator gave you will not sign you in again.',
     currentPassword: 'Current password',
     newPassword: 'New password',
     passwordHint: 'At least {{count}} characters',
