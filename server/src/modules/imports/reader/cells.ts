@@ -17,6 +17,8 @@ type CountField = (typeof COUNT_FIELDS)[number];
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!|#+)$/;
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
+/** Digits that a number format gave thousands marks or zero decimals: 10,001 or 10001.0. */
+const FORMATTED_CODE = /^(?=.*\D)(\d+|[1-9]\d{0,2}([.,\s])\d{3}(?:\2\d{3})*)(?:[.,]00?)?$/;
 
 /** What holds for all the cells of a file. */
 export interface SheetRules {
@@ -88,7 +90,7 @@ export class CellReader {
       return undefined;
     }
     if (this.rules.layout.source !== 'ours' && this.isBlank(field)) return undefined;
-    const code = this.text(field);
+    const code = this.unformatted(field, this.text(field));
     return code && code.length > limits.productCode
       ? this.fault(field, `has more than ${limits.productCode} characters`)
       : code;
@@ -128,13 +130,25 @@ export class CellReader {
 
   flag(field: ImportField): boolean | undefined {
     if (this.isBlank(field)) return undefined;
-    const word = fold(cellText(this.cell(field)));
+    // WooCommerce's flags are numbers, which a spreadsheet may save as 1.0 or −1.
+    const word = fold(cellText(this.cell(field)))
+      .replace('−', '-')
+      .replace(/[.,]0*$/, '');
     if (yesWords.includes(word) || noWords.includes(word)) return yesWords.includes(word);
     return this.fault(field, 'is neither yes nor no');
   }
 
   note(field: ImportField, remark: string): void {
     this.notes.push(this.sentence(field, remark));
+  }
+
+  /** A barcode is surely its digits. A SKU may really be written that way. */
+  private unformatted(field: 'sku' | 'barcode', code?: string): string | undefined {
+    const whole = code && this.rules.layout.source !== 'ours' && FORMATTED_CODE.exec(code)?.[1];
+    if (!whole) return code;
+    if (field === 'barcode') return whole.replace(/\D/g, '');
+    this.note(field, 'looks like a formatted number, and is kept as it is written');
+    return code;
   }
 
   private digits(field: ImportField): Digits | undefined {

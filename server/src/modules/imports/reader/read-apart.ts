@@ -1,6 +1,6 @@
-import { type ChildProcess, fork, type Serializable } from 'node:child_process';
-import { extname } from 'node:path';
+import type { ChildProcess, Serializable } from 'node:child_process';
 import { Refusal } from '../../../platform/errors';
+import { forkProgram, oneAtATime } from '../../../platform/own-process';
 import { oneAhead } from '../pieces';
 import type { SheetRequest } from './read-sheet';
 import type { SheetRow } from './rows';
@@ -8,11 +8,6 @@ import type { FirstAnswer, SheetOutline } from './sheet-reader';
 
 const TIME_LIMIT_MS = 60_000;
 const MEMORY_LIMIT_MB = 1024;
-
-// The build puts the reader beside the server's other files. From source it needs tsx.
-const extension = extname(import.meta.url);
-const program = new URL(`./sheet-reader${extension}`, import.meta.url);
-const loader = extension === '.ts' ? ['--import', 'tsx'] : [];
 
 export interface OpenSheet extends SheetOutline {
   pieces: AsyncIterable<SheetRow[]>;
@@ -57,8 +52,8 @@ async function run<Result>(
   { bytes, ...request }: SheetRequest,
   use: SheetUser<Result>,
 ): Promise<Result> {
-  const reader = fork(program, {
-    execArgv: [...loader, `--max-old-space-size=${MEMORY_LIMIT_MB}`],
+  const reader = forkProgram('sheet-reader', import.meta.url, {
+    execArgv: [`--max-old-space-size=${MEMORY_LIMIT_MB}`],
     stdio: ['pipe', 'inherit', 'inherit', 'ipc'],
     timeout: TIME_LIMIT_MS,
   });
@@ -75,17 +70,12 @@ async function run<Result>(
   }
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /**
  * Reads a file in a process of its own, one file at a time, and takes its rows from there in
  * pieces. Parsing costs time and memory, and neither may be taken from customers checking out.
  */
 export function readApart<Result>(request: SheetRequest, use: SheetUser<Result>): Promise<Result> {
-  const turn = queue.then(() => run(request, use));
-  queue = turn.then(
-    () => undefined,
-    () => undefined,
-  );
-  return turn;
+  return inTurn(() => run(request, use));
 }

@@ -87,9 +87,10 @@ export function readRows(header: Line, body: Line[], rules: SheetRules): SheetRo
     return repeats ? 'This row repeats the header' : undefined;
   }
 
-  function isTotal({ name = '', sku = '', barcode }: ImportValues): boolean {
-    const label = `${name}${sku}`.toLowerCase().replace(/\s*:$/, '');
-    return source !== 'ours' && !barcode && totalWords.includes(label);
+  function isTotal({ cells }: Line, { name, sku, barcode }: ImportValues): boolean {
+    // With no name, the word may be in a column that is not read, and the codes summed like the rest.
+    const label = name ? [name, sku, barcode].join('') : cellText(cells.find(isFilled) ?? '');
+    return source !== 'ours' && totalWords.includes(label.toLowerCase().replace(/\s*:$/, ''));
   }
 
   function readRow(line: FlatLine): SheetRow {
@@ -114,7 +115,7 @@ export function readRows(header: Line, body: Line[], rules: SheetRules): SheetRo
     const reason =
       line.reason ??
       shapeFault(line) ??
-      (isTotal(values) ? 'This row is a total' : cells.faults.join('. '));
+      (isTotal(line, values) ? 'This row is a total' : cells.faults.join('. '));
     if (!reason) return { row: line.row, id, values, ...more, notes: cells.notes };
     const name = values.name && excerpt(values.name, limits.nameMax);
     return { row: line.row, values: { name, sku: values.sku }, notes: [], reason };

@@ -35,7 +35,7 @@ it('reads WooCommerce', async () => {
   expect(
     await products(
       'ID,Type,SKU,"GTIN, UPC, EAN, or ISBN",Name,Published,Description,In stock?,Stock,Low stock amount,Sale price,Regular price,Cost of goods,Categories,Parent,Attribute 1 value(s)',
-      '1,variable,scarf,,Scarf,1,Wool\\nWarm,1,,,,,,Clothing > Fashion,,"Red, Grey"',
+      '1.0,variable,scarf,,Scarf,1,Wool\\nWarm,1,,,,,,Clothing > Fashion,,"Red, Grey"',
       '2,variation,S-R,,Scarf - Red,1,,1,4,2,18,20,7,,scarf,Red',
       '3,variation,S-G,,Scarf,1,,1,parent,,,20,,,id:1,Grey',
       '4,simple,CAP,123,Cap,-1,,1,,,,5,,,,Red',
@@ -89,4 +89,21 @@ it('reads Loyverse, and says which store it took', async () => {
   expect((await read(lines(...rows))).warnings).toEqual([
     '"In stock [Quay]" is used, and "In stock [Hill]" is not',
   ]);
+});
+
+it.each(['CAFÉ', 'cafe\u0301', 'ｃａｆé', 'café.'])(
+  'ties a variant to its product by %s',
+  async (handle) => {
+    const shopify = ['Handle,Title,Option1 Value', 'café,Café,Mild', `${handle},,Dark`];
+    expect((await products(...shopify)).at(-1)).toEqual({ name: 'Café - Dark' });
+    const woo = ['Type,SKU,Name,In stock?,Parent,Attribute 1 value(s)', 'variable,café,Café,1,,'];
+    expect((await products(...woo, `Variation,,,1,${handle},Dark`)).at(-1)).toEqual({
+      name: 'Café - Dark',
+    });
+  },
+);
+
+it('does not repeat an option that a name has after a long dash', async () => {
+  const rows = ['Type,Name,In stock?,Attribute 1 value(s)', 'variation,Scarf – Red,1,Red'];
+  expect(await products(...rows)).toEqual([{ name: 'Scarf – Red' }]);
 });

@@ -82,6 +82,41 @@ describe('rows', () => {
     ]);
   });
 
+  it.each([
+    '5012345678900.0',
+    '5,012,345,678,900',
+    '5.012.345.678.900,00',
+    '5\u00a0012\u00a0345\u00a0678\u00a0900',
+  ])('reads the barcode %s as its digits', async (cell) =>
+    expect(await column('Barcode', 'barcode', [cell])).toEqual(['5012345678900']),
+  );
+
+  it('keeps a SKU that looks like a formatted number, and says so', async () => {
+    const { rows } = await read(lines('SKU;Qty', '10001.0;1', '10,001;1', '10001;1', '1.2.3;1'));
+    expect(rows.map(({ values, notes }) => [values.sku, ...notes])).toEqual([
+      ['10001.0', 'SKU "10001.0" looks like a formatted number, and is kept as it is written'],
+      ['10,001', expect.stringContaining('formatted number')],
+      ['10001'],
+      ['1.2.3'],
+    ]);
+  });
+
+  it('reads flags that were saved as formatted numbers', async () => {
+    expect(await column('Published', 'active', ['1.0', '0,00', '−1', '1.5'])).toEqual([
+      ...[true, false, false],
+      'Published "1.5" is neither yes nor no',
+    ]);
+  });
+
+  it('knows a total by its first word, but not a product of that name', async () => {
+    const file = lines('Token,Name,SKU,Qty', 'X1,Total,17,2', 'X2,,25,3', 'Total,,42,5');
+    expect((await read(file)).rows.map((row) => row.reason)).toEqual([
+      undefined,
+      undefined,
+      'This row is a total',
+    ]);
+  });
+
   it('skips what is not a product, or has slipped a column', async () => {
     const header = 'Name,Price,Qty';
     const file = lines(header, 'Tea,3,50,4', 'Jam,3,50,', header, 'Total:,9,9', 'T,1,1', 'Oil,1,1');

@@ -24,6 +24,11 @@ function textAt({ cells }: Line, index: number | undefined): string {
   return index === undefined ? '' : cellText(cells[index] ?? '');
 }
 
+/** For a cell that ties rows together, which a hand may have typed a little differently in each. */
+function keyAt(line: Line, index: number | undefined): string {
+  return index === undefined ? '' : fold(textAt(line, index)).replace(/\.$/, '');
+}
+
 function inherit(line: Line, parent: Line | undefined, indexes: (number | undefined)[]): Cell[] {
   if (!parent) return line.cells;
   const cells = [...line.cells];
@@ -42,18 +47,18 @@ function flattenByParent(lines: Line[], { columns, find }: Layout): FlatLine[] {
   const shared = [columns.name, ...SHARED_FIELDS.map((field) => columns[field])];
   const parents = new Map<string, Line>();
   for (const line of lines) {
-    parents.set(`id:${textAt(line, id)}`, line).set(textAt(line, columns.sku), line);
+    parents.set(`id:${parseInt(textAt(line, id))}`, line).set(keyAt(line, columns.sku), line);
   }
   parents.delete('');
 
   return lines.map((line) => {
-    const types = fold(textAt(line, type)).split(/\s*,\s*/);
+    const types = keyAt(line, type).split(/\s*,\s*/);
     const reason = Object.entries(NOT_GOODS).find(([name]) => types.includes(name))?.[1];
     if (!types.includes('variation')) return { ...line, options: [], reason };
-    const parent = parents.get(textAt(line, parentColumn));
+    const parent = parents.get(keyAt(line, parentColumn));
     const cells = inherit(line, parent, shared);
     // Its name usually ends in the values already, as in "Hoodie - Red, No".
-    const [, ...endings] = textAt({ ...line, cells }, columns.name).split(' - ');
+    const [, ...endings] = textAt({ ...line, cells }, columns.name).split(/ [-–—] /);
     const named = `, ${endings.join(', ')}, `;
     const values = attributes.map((index) => textAt(line, index));
     const options = values.filter((value) => value && !named.includes(`, ${value}, `));
@@ -71,9 +76,10 @@ function flattenByHandle(lines: Line[], { columns, find }: Layout): FlatLine[] {
   const ownColumns = [...Object.values(columns), ...optionColumns];
   const parents = new Map<string, Line>();
   const variantCounts = new Map<string, number>();
-  const productOf = (line: Line): string => textAt(line, handle) || textAt(line, columns.name);
+  const productOf = (line: Line): string =>
+    optionColumns.length > 0 ? keyAt(line, handle) || keyAt(line, columns.name) : '';
   for (const line of lines) {
-    const key = textAt(line, handle);
+    const key = keyAt(line, handle);
     if (key && textAt(line, columns.name) && !parents.has(key)) parents.set(key, line);
     if (optionColumns.some((index) => textAt(line, index))) {
       variantCounts.set(productOf(line), (variantCounts.get(productOf(line)) ?? 0) + 1);
@@ -89,7 +95,7 @@ function flattenByHandle(lines: Line[], { columns, find }: Layout): FlatLine[] {
       .filter((value) => value && !(isOnlyVariant && variantHeaders.noOption.includes(value)));
     return {
       row: line.row,
-      cells: inherit(line, parents.get(textAt(line, handle)), sharedColumns),
+      cells: inherit(line, parents.get(keyAt(line, handle)), sharedColumns),
       options,
       reason: onlyImage ? 'This row carries only an image' : undefined,
     };
