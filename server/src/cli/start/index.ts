@@ -16,7 +16,7 @@ const WEB_ROOT = fileURLToPath(new URL('web', import.meta.url));
 /** For receiving one request, which may be a spreadsheet on a slow phone link. */
 const REQUEST_TIMEOUT_MS = 300_000;
 /** With memory to spare, V8 lets garbage grow to three times what is in use before collecting it. */
-const HEAP_GROWTH_PERCENT = 40;
+const HEAP_GROWTH_PERCENT = 30;
 
 /** Resolves once the server has been told to stop and has finished doing so. */
 export async function runServer(mode: Mode): Promise<void> {
