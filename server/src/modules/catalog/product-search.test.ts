@@ -61,15 +61,15 @@ test('a closed store stays in view, last, and a suspended one goes', async () =>
   );
 });
 
-describe('behind thousands of newer products', () => {
+describe('behind many newer products', () => {
   const prices = [1, 2, 99, 100, 599, 600, 601, 4999, 5000, 5001, 99_999_999, 100_000_000];
   const older = Array.from({ length: 2400 }, (_, index) => ({
     name: `Bulk ${index % 50 === 0 ? 'saffron' : 'rice'} ${index % 7 === 0 ? 'tin' : 'bag'} ${index}`,
     categoryId: index % 11 === 0 ? 'pets' : 'groceries',
     price: prices[index % 13] ?? index,
   }));
-  const newer = Array.from({ length: 3100 }, (_, index) => ({
-    name: `Bulk ${index % 400 === 0 ? 'saffron' : 'lentils'} ${index}`,
+  const newer = Array.from({ length: 900 }, (_, index) => ({
+    name: `Bulk ${index % 100 === 0 ? 'saffron' : 'lentils'} ${index}`,
     categoryId: 'groceries',
     price: 700,
   }));
@@ -80,9 +80,10 @@ describe('behind thousands of newer products', () => {
     const rival = await market.vendor({ storeName: 'Suspended' });
     await market.product(rival, { name: 'Bulk saffron tin', price: 600 });
     await market.sql(`UPDATE vendors SET status = 'suspended' WHERE id = '${rival.id}'`);
-    await transact(market.context, (work) =>
-      insertProducts(work, wholesaler.id, [...older, ...newer]),
-    );
+    await transact(market.context, (work) => insertProducts(work, wholesaler.id, older));
+    // As if thousands more had been added and archived.
+    await market.sql(`SELECT setval('products_seq_seq', 12000)`);
+    await transact(market.context, (work) => insertProducts(work, wholesaler.id, newer));
   });
 
   test.each([

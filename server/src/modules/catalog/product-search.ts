@@ -4,15 +4,22 @@ import * as z from 'zod';
 import type { Db } from '../../platform/database';
 import { notFound } from '../../platform/errors';
 import { pageLimit, readCursor, toPage } from '../../platform/paging';
-import { afterCursor, inSearchIndex, matches, type Search, shelf } from './search-filters';
+import {
+  afterCursor,
+  inPriceRange,
+  inSearchIndex,
+  matchesOnShelf,
+  type Search,
+  shelf,
+} from './search-filters';
 import { searchQuery } from './search-words';
 
 type Row = Product & { seq: number };
 
 const productKey = z.int();
 
-/** How many rows the first turn may walk, and take from the index, where each costs far more. */
-const FIRST_TURN = { walked: 3000, found: 2000 };
+/** How far back in `seq` the first turn walks, and how many rows it may take from the index. */
+const FIRST_TURN = { span: 6000, found: 1500 };
 const TURN_GROWTH = 8;
 
 const columns = sql`
@@ -50,29 +57,37 @@ async function pageFrom(
   return pageOf((await newestOf(candidates, search).execute(db)).rows, search);
 }
 
-/** Whether the shelf goes on past the products walked, and if so what the index finds. */
-async function askIndex(
+const walkEnd = (search: Search, span: number): RawBuilder<unknown> =>
+  sql`(select seq - ${span} from ${shelf(search)} order by seq desc limit 1)`;
+
+const walk = (search: Search, span: number): RawBuilder<unknown> =>
+  sql`(
+    select ctid, seq from ${matchesOnShelf(search)} and seq > ${walkEnd(search, span)}
+    order by seq desc) walked`;
+
+/**
+ * A page of all matches, or undefined if the index finds too many to sort. A shelf that ends within
+ * the walk is not looked up, since the index would also find every match before the cursor.
+ */
+async function pageFromIndex(
   db: Db,
   search: Search,
-  { walked, found }: typeof FIRST_TURN,
-): Promise<Page<Product> | 'nothing older' | 'too many'> {
+  { span, found }: typeof FIRST_TURN,
+): Promise<Page<Product> | undefined> {
   const sorted = sql`(
-    select * from hits where complete and ${matches(search)} ${afterCursor(search)}
+    select ctid, seq from hits where complete ${inPriceRange(search)} ${afterCursor(search)}
+    union all select ctid, seq from ${walk(search, span)} where not exists (table older)
     order by seq desc) p`;
-  const { rows } = await sql<Row & { hasOlder: boolean; complete: boolean }>`
+  const { rows } = await sql<Row & { complete: boolean }>`
     with older as materialized (
-      select seq from ${shelf(search)} order by seq desc offset ${sql.lit(walked)} limit 1
+      select from ${shelf(search)} and seq <= ${walkEnd(search, span)} order by seq desc limit 1
     ), hits as materialized (
-      select ctid, seq, words, price from ${inSearchIndex(search)} and exists (table older)
-      limit ${found}
+      select ctid, seq, price from ${inSearchIndex(search)} and exists (table older) limit ${found}
     )
-    select * from (
-      select exists (table older) as has_older, count(*) < ${found} as complete from hits
-    ) tally left join lateral (${newestOf(sorted, search)}) page on true
+    select * from (select count(*) < ${found} as complete from hits) tally
+      left join lateral (${newestOf(sorted, search)}) page on true
     order by seq desc`.execute(db);
-  if (!rows[0]?.hasOlder) return 'nothing older';
-  if (!rows[0].complete) return 'too many';
-  return pageOf(rows[0].id ? rows : [], search);
+  return rows[0]?.complete ? pageOf(rows[0].id ? rows : [], search) : undefined;
 }
 
 export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<Product>> {
@@ -80,24 +95,19 @@ export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<
   const words = q ? searchQuery(q) : undefined;
   if (words === '') return { items: [], nextCursor: null };
   const search = { ...query, words, before: readCursor(query.cursor, productKey) };
-  const pageAmong = (products: RawBuilder<unknown>): Promise<Page<Product>> =>
-    pageFrom(
-      db,
-      sql`(select ctid, seq, words, price from ${products}) p where ${matches(search)}`,
-      search,
-    );
 
-  if (ids) return pageAmong(sql`${shelf(search)} and id = any(${ids}::uuid[]) offset 0`);
+  if (ids) {
+    const listed = sql`${matchesOnShelf(search)} and id = any(${ids}::uuid[])`;
+    return pageFrom(db, sql`(select ctid, seq from ${listed} offset 0) p`, search);
+  }
   if ((words ?? minPrice ?? maxPrice) === undefined) return pageFrom(db, shelf(search), search);
 
   // What is common fills its page among the newest products, and what is rare has few entries in
   // the index, which come in no order. The planner cannot tell which it was given, and either
   // mistake reads the whole table. So the two ways take turns, each allowed more rows than before.
-  for (let { walked, found } = FIRST_TURN; ; walked *= TURN_GROWTH, found *= TURN_GROWTH) {
-    const page = await pageAmong(sql`${shelf(search)} order by seq desc limit ${sql.lit(walked)}`);
-    if (page.nextCursor) return page;
-    const answer = await askIndex(db, search, { walked, found });
-    if (answer === 'nothing older') return page;
-    if (answer !== 'too many') return answer;
+  for (let { span, found } = FIRST_TURN; ; span *= TURN_GROWTH, found *= TURN_GROWTH) {
+    const newest = await pageFrom(db, walk(search, span), search);
+    const page = newest.nextCursor ? newest : await pageFromIndex(db, search, { span, found });
+    if (page) return page;
   }
 }

@@ -27,13 +27,13 @@ export function shelf(search: Search): Fragment {
     ${afterCursor(search)}`;
 }
 
-/** The filters that a shelf leaves to be checked row by row. */
-export function matches(search: Search): Fragment {
-  const { minPrice, maxPrice } = search;
-  return sql`true ${hasWords(search)}
-    ${when(minPrice, sql`and price >= ${minPrice}::bigint`)}
-    ${when(maxPrice, sql`and price <= ${maxPrice}::bigint`)}`;
-}
+export const inPriceRange = ({ minPrice, maxPrice }: Search): Fragment => sql`
+  ${when(minPrice, sql`and price >= ${minPrice}::bigint`)}
+  ${when(maxPrice, sql`and price <= ${maxPrice}::bigint`)}`;
+
+/** Checked row by row: `coalesce` keeps the planner off the search index, and expecting many. */
+export const matchesOnShelf = (search: Search): Fragment =>
+  sql`${shelf(search)} and coalesce(true ${hasWords(search)} ${inPriceRange(search)}, false)`;
 
 /**
  * The search as conditions that only the index products_search can serve. It ignores the cursor,
