@@ -47,6 +47,8 @@ export async function registerPlugins(app: FastifyInstance, settings: Settings):
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
+    // Replies are mostly ids, which the default level takes twice as long to shrink by 3% more.
+    zlibOptions: { level: 1, chunkSize: 64 * 1024 },
     globalDecompression: false,
   });
   const noHeaders = {
