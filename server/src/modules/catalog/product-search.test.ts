@@ -78,12 +78,14 @@ describe('behind many newer products', () => {
   beforeAll(async () => {
     wholesaler = await market.vendor();
     const rival = await market.vendor({ storeName: 'Suspended' });
-    await market.product(rival, { name: 'Bulk saffron tin', price: 600 });
+    const hidden = Array(150).fill({ name: 'Bulk saffron tin', categoryId: 'pets', price: 600 });
+    await transact(market.context, (work) => insertProducts(work, rival.id, hidden));
     await market.sql(`UPDATE vendors SET status = 'suspended' WHERE id = '${rival.id}'`);
     await transact(market.context, (work) => insertProducts(work, wholesaler.id, older));
     // As if thousands more had been added and archived.
     await market.sql(`SELECT setval('products_seq_seq', 12000)`);
     await transact(market.context, (work) => insertProducts(work, wholesaler.id, newer));
+    await transact(market.context, (work) => insertProducts(work, rival.id, hidden));
   });
 
   test.each([
