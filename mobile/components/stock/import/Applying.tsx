@@ -1,8 +1,7 @@
 import type { ImportProgress } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/kit';
+import { Text, View } from '@/components/kit';
 import { useImportProgress } from '@/hooks/stock/use-import-progress';
 import { t } from '@/lib/text';
 

@@ -1,8 +1,7 @@
 import type { ImportField, ImportPreview } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Icon, OptionSheet, Tappable, Text } from '@/components/kit';
+import { Icon, OptionSheet, Tappable, Text, View } from '@/components/kit';
 import { t } from '@/lib/text';
 
 interface ColumnRowProps {

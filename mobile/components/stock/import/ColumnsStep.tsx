@@ -1,6 +1,5 @@
 import { codePages, type ImportField, importFields } from '@marketplace/contract/import-rules';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import {
   Button,
@@ -11,6 +10,7 @@ import {
   ScrollScreen,
   Select,
   Text,
+  View,
 } from '@/components/kit';
 import { useCategories } from '@/hooks/catalog/use-categories';
 import { columnsOf, type ImportDraft, type ImportFlow } from '@/hooks/stock/use-import';

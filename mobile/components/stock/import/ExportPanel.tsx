@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { type IconName, Panel, SettingRow } from '@/components/kit';
+import { type IconName, Panel, SettingRow, View } from '@/components/kit';
 import { colors } from '@/constants/tokens';
 import { toastError } from '@/hooks/use-api-action';
 import { type ExportName, saveExport } from '@/lib/files';

@@ -1,8 +1,7 @@
 import type { Category, ImportRow, ImportValues } from '@marketplace/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, Icon, StatePill, Text } from '@/components/kit';
+import { Card, Icon, StatePill, Text, View } from '@/components/kit';
 import { type Money, useMoney } from '@/hooks/use-money';
 import { t } from '@/lib/text';
 

@@ -1,8 +1,16 @@
 import type { ImportPreview, ImportStatus } from '@marketplace/contract';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Button, Chip, ErrorNotice, Header, Notice, PagedList, Screen } from '@/components/kit';
+import {
+  Button,
+  Chip,
+  ErrorNotice,
+  Header,
+  Notice,
+  PagedList,
+  Screen,
+  View,
+} from '@/components/kit';
 import { useCategories } from '@/hooks/catalog/use-categories';
 import type { ImportDraft, ImportFlow } from '@/hooks/stock/use-import';
 import { useApiList } from '@/hooks/use-api-query';

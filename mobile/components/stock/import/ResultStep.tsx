@@ -1,7 +1,6 @@
 import type { ImportResult } from '@marketplace/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import {
   Button,
@@ -12,6 +11,7 @@ import {
   ScrollScreen,
   SettingRow,
   Text,
+  View,
 } from '@/components/kit';
 import { t } from '@/lib/text';
 

@@ -1,9 +1,8 @@
 import type { ImportCounts } from '@marketplace/contract';
 import { type ImportStatus, importStatuses } from '@marketplace/contract/import-rules';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { CountTile, type Tone } from '@/components/kit';
+import { CountTile, type Tone, View } from '@/components/kit';
 import { t } from '@/lib/text';
 
 export const STATUS_TONES: Record<ImportStatus, Tone> = {
