@@ -101,7 +101,6 @@ test('a vendor with a one-time password is asked for one of their own', async ({
   await startAs(page, 'Sell');
   await fillIn(page, { 'E-mail': vendor.email, Password: given });
   await button(page, 'Sign in').click();
-  await button(page, 'Close').click();
   await expect(page.getByText('Choose a new password')).toBeVisible();
   await checkScreen(page, 'entry-one-time-password');
 
@@ -109,7 +108,7 @@ test('a vendor with a one-time password is asked for one of their own', async ({
   await fillIn(page, { 'Current password': given, 'New password': 'a password of my own' });
   await button(page, 'Save').click();
   await expect(page.getByText('Password changed')).toBeVisible();
-  await expect(page.getByText('Choose a new password')).toBeHidden();
+  await expect(page.getByText('Choose a new password')).toHaveCount(0);
 });
 
 test('registration checks each step, and asks before it is abandoned', async ({ page }) => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DeletionRow } from '@/components/account/DeletionRow';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { EntryFrame, Notice, OfflineNotice, Text } from '@/components/kit';
-import { OneTimePasswordNotice } from '@/components/store-profile/OneTimePasswordNotice';
+import { OneTimePasswordPrompt } from '@/components/store-profile/OneTimePasswordPrompt';
 import { StoreHeading } from '@/components/store-profile/StoreHeading';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useConfig } from '@/hooks/use-config';
@@ -19,7 +19,7 @@ function PendingStore(): ReactElement | null {
   if (!store) return null;
   return (
     <>
-      <OneTimePasswordNotice />
+      <OneTimePasswordPrompt />
       <StoreHeading store={store} />
       {demo && (
         <Notice title={t('entry.demoTitle')} message={t('entry.demoApproval')}>

@@ -20,6 +20,7 @@ import { addressLines } from '@/lib/address-text';
 import { t } from '@/lib/text';
 import { unsavedStockWork } from '@/stores/unsaved-stock';
 
+import { OneTimePasswordPrompt } from './OneTimePasswordPrompt';
 import { StoreHeading } from './StoreHeading';
 import { PasswordSheet, PickupAddressSheet, StoreDetailsSheet } from './StoreSheets';
 
@@ -32,6 +33,7 @@ function StoreSettings({ store }: { store: OwnStore }): ReactElement {
   return (
     <>
       <OfflineNotice />
+      <OneTimePasswordPrompt />
       <StoreHeading store={store} />
       <Card variant="warm" className="px-4 py-1">
         <SwitchRow

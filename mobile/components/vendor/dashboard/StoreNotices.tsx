@@ -9,6 +9,8 @@ import { t } from '@/lib/text';
 
 import { firstProduct } from '../first-product';
 
+const openProfile = (): void => router.navigate('/sell/profile');
+
 /** Whatever stands between the store and its next order. */
 export function StoreNotices(): ReactElement {
   const store = useApiQuery('GET /vendor/store').data;
@@ -16,7 +18,7 @@ export function StoreNotices(): ReactElement {
   return (
     <>
       <OfflineNotice />
-      <OneTimePasswordNotice />
+      <OneTimePasswordNotice onChange={openProfile} />
       <RefusedTap />
       {store?.isOpen === false && (
         <Notice
@@ -26,7 +28,7 @@ export function StoreNotices(): ReactElement {
           message={t('dashboard.closedMessage')}
           action={{
             label: t('dashboard.closedAction'),
-            onPress: () => router.navigate('/sell/profile'),
+            onPress: openProfile,
           }}
         />
       )}
