@@ -17,10 +17,23 @@ const statementNames = new Map<string, string>();
 
 /** Undefined once the cache is full: such a statement is simply planned on each run. */
 function statementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, createHash('sha256').update(text).digest('base64url'));
+  let name = statementNames.get(text);
+  if (!name && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    name = createHash('sha256').update(text).digest('base64url');
+    statementNames.set(text, name);
   }
-  return statementNames.get(text);
+  return name;
+}
+
+const isWorthPreparing = (values: unknown): boolean =>
+  Array.isArray(values) && values.length > 0 && values.length <= MAX_PREPARED_PARAMETERS;
+
+type Answered = (error: Error | undefined, result: unknown) => void;
+
+/** As pg does, or the stack would show only the socket. */
+function withCallersStack(error: Error): never {
+  Error.captureStackTrace(error);
+  throw error;
 }
 
 const UTC_TIME = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
@@ -62,12 +75,16 @@ export class MarketplaceClient extends pg.Client {
     this.on('drain', () => (this.awaitsReply = false));
 
     const run = this.query.bind(this) as (...parts: unknown[]) => unknown;
-    const runPrepared = (text: unknown, values: unknown, callback: unknown): unknown => {
+    const runPrepared = (text: unknown, values?: unknown[], callback?: Answered): unknown => {
       this.awaitsReply = true;
-      const count = Array.isArray(values) ? values.length : 0;
-      return typeof text === 'string' && count > 0 && count <= MAX_PREPARED_PARAMETERS
-        ? run({ text, name: statementName(text) }, values, callback)
-        : run(text, values, callback);
+      if (typeof text !== 'string' || !isWorthPreparing(values)) return run(text, values, callback);
+      // Given a name in a settings object, pg would copy that object slowly for every statement.
+      const submit = (answered: Answered): unknown =>
+        run(Object.assign(new pg.Query(text, values, answered), { name: statementName(text) }));
+      if (callback) return submit(callback);
+      return new Promise((resolve, reject) => {
+        submit((error, result) => (error ? reject(error) : resolve(result)));
+      }).catch(withCallersStack);
     };
     this.query = runPrepared as pg.Client['query'];
   }
