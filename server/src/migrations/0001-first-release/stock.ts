@@ -52,7 +52,7 @@ begin
     on_hand = on_hand + new.on_hand_delta,
     committed = committed + new.committed_delta,
     stock_changed_at = greatest(stock_changed_at, new.at)
-  where id = new.product_id
+  where id = new.product_id and (new.actor = 'vendor' and new.actor_id <> vendor_id) is not true
   returning vendor_id, on_hand, committed, stock, stock_changed_at
   into new.vendor_id, new.on_hand_after, new.committed_after, new.stock_after, new.at;
   if not found then

@@ -35,6 +35,20 @@ describe('changing stock by hand', () => {
     expect(await figures()).toEqual([10, 0, 10]);
   });
 
+  test("another store's product is refused, by the ledger too", async () => {
+    const [{ productId, moves }, stranger] = await Promise.all([
+      openShop(market, { stock: 10 }),
+      market.vendor(),
+    ]);
+    const body = { kind: 'received' as const, lines: [{ productId, delta: 1 }] };
+    expect(await stranger.attempt('POST /stock-moves', { body })).toMatchObject({ status: 404 });
+    await expect(
+      market.sql(`insert into stock_moves (product_id, kind, on_hand_delta, actor, actor_id)
+        values ('${productId}', 'received', 1, 'vendor', '${stranger.id}')`),
+    ).rejects.toThrow('There is no product');
+    expect(await moves()).toHaveLength(1);
+  });
+
   test('"set to" is refused with the current figure once it has moved', async () => {
     const { adjust, setTo, figures, productId } = await openShop(market, { stock: 10 });
     await adjust('sold_in_shop', -1);

@@ -4,7 +4,7 @@ import { invalidField, Refusal } from '../../platform/errors';
 import type { Work } from '../../platform/work';
 import { checkOnHand, writeBatch } from './batches';
 import type { NewMove } from './ledger';
-import { lockProducts } from './locks';
+import { type LockedProduct, lockProducts } from './locks';
 
 async function saveCosts(work: Work, lines: Adjustment['lines']): Promise<void> {
   const costs = new Map(
@@ -17,37 +17,57 @@ async function saveCosts(work: Work, lines: Adjustment['lines']): Promise<void> 
     where products.id = line.id and products.cost is distinct from line.cost`.execute(work.db);
 }
 
-/** Lines apply in order, so a product that comes twice is checked against its running figure. */
-export async function adjustStock(
-  work: Work,
-  vendorId: string,
-  { kind, note, lines }: Adjustment,
-): Promise<SavedBatch> {
-  const productIds = lines.map((line) => line.productId);
-  const locked = await lockProducts(work, vendorId, productIds);
-  const running = new Map<string, number>();
+type Line = Adjustment['lines'][number];
 
-  const moves = lines.map(({ productId, delta, setOnHand, seenOnHand }, index): NewMove => {
+const changeOf = ({ delta = 0, setOnHand, seenOnHand = 0 }: Line): number =>
+  setOnHand === undefined ? delta : setOnHand - seenOnHand;
+
+/** Lines apply in order, so a product that comes twice is checked against its running figure. */
+function checkLines({ kind, lines }: Adjustment, locked: (id: string) => LockedProduct): void {
+  const running = new Map<string, number>();
+  for (const [index, line] of lines.entries()) {
+    const { productId } = line;
     const product = locked(productId);
     const { name, onHand } = product;
     const before = running.get(productId) ?? onHand;
-    const setsFigure = setOnHand !== undefined;
-    if (setsFigure && seenOnHand !== before) {
+    const setsFigure = line.setOnHand !== undefined;
+    if (setsFigure && line.seenOnHand !== before) {
       throw new Refusal('stock_moved', `${name} has changed and now has ${onHand} on hand`, {
         productId,
         onHand,
       });
     }
-    const after = setOnHand ?? before + (delta ?? 0);
-    if (!kindAllows(kind, after - before)) {
-      const message = `This reason cannot ${after > before ? 'add to' : 'take from'} the stock`;
+    const change = changeOf(line);
+    if (!kindAllows(kind, change)) {
+      const message = `This reason cannot ${change > 0 ? 'add to' : 'take from'} the stock`;
       throw invalidField(`lines.${index}.${setsFigure ? 'setOnHand' : 'delta'}`, message);
     }
-    checkOnHand(product, after);
-    running.set(productId, after);
-    return { productId, kind, onHandDelta: after - before, setsFigure };
-  });
+    checkOnHand(product, before + change);
+    running.set(productId, before + change);
+  }
+}
 
+export async function adjustStock(
+  work: Work,
+  vendorId: string,
+  adjustment: Adjustment,
+): Promise<SavedBatch> {
+  const { kind, note, lines } = adjustment;
+  const moves = lines.map((line): NewMove => ({
+    productId: line.productId,
+    kind,
+    onHandDelta: changeOf(line),
+    setsFigure: line.setOnHand !== undefined,
+  }));
+  const productIds = lines.map((line) => line.productId);
+  // The moves travel with the locks. A refusal rolls them back, and says more than their failure.
+  const [locked, saved] = await Promise.allSettled([
+    lockProducts(work, vendorId, productIds),
+    writeBatch(work, vendorId, moves, { note }),
+  ]);
+  if (locked.status === 'rejected') throw locked.reason;
+  checkLines(adjustment, locked.value);
+  if (saved.status === 'rejected') throw saved.reason;
   await saveCosts(work, lines);
-  return writeBatch(work, vendorId, moves, { note });
+  return saved.value;
 }
