@@ -99,6 +99,9 @@ test('a store pages through its products as it scrolls', async ({ market, openAs
   const vendor = await market.vendor();
   for (let n = 1; n <= 45; n++) await market.product(vendor, { name: `Jar ${n}` });
   const phone = await openAs(await market.customer(), `/shop/store/${vendor.id}`);
+  // A browser need never report idle time.
+  await phone.addInitScript('window.requestIdleCallback = () => 0');
+  await phone.reload();
   await shown(phone, 'Jar 45').hover();
   await expect(async () => {
     await phone.mouse.wheel(0, 2000);

@@ -5,8 +5,12 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
 import type { ComponentType, ReactElement } from 'react';
+import { InteractionManager } from 'react-native';
 
 import { laterScreen } from './preload-screens.web';
+
+// With no deadline, a list adds rows only when the browser reports idle time, which may be never.
+InteractionManager.setDeadline(10);
 
 interface RouteModule {
   default?: ComponentType;
