@@ -1,8 +1,18 @@
 import { createContext, memo, use, type ReactElement } from 'react';
-import { type CellRendererProps, FlatList, type FlatListProps, Platform, View } from 'react-native';
+import {
+  type CellRendererProps,
+  FlatList,
+  type FlatListProps,
+  Platform,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 /** A browser lays out and paints the rows that are out of sight too. */
 const SCREENFULS_KEPT = Platform.OS === 'web' ? 3 : 5;
+
+/** A browser's flex column lays out every row again for each one that is added. So no `gap`. */
+const STACKED = Platform.select({ web: { display: 'block' } }) as ViewStyle | undefined;
 
 interface RowProps<Item> {
   item: Item;
@@ -40,7 +50,11 @@ function Cell({
 const SteadyCell = memo(Cell, (old, next) => old.item === next.item && old.index === next.index);
 
 /** Draws only the rows that changed, and new ones a few at a time, so that no frame is held up. */
-export function VirtualList<Item>({ renderItem, ...list }: VirtualListProps<Item>): ReactElement {
+export function VirtualList<Item>({
+  renderItem,
+  contentContainerStyle,
+  ...list
+}: VirtualListProps<Item>): ReactElement {
   return (
     <RenderContext value={renderItem}>
       <FlatList
@@ -49,6 +63,7 @@ export function VirtualList<Item>({ renderItem, ...list }: VirtualListProps<Item
         windowSize={SCREENFULS_KEPT}
         maxToRenderPerBatch={2}
         updateCellsBatchingPeriod={10}
+        contentContainerStyle={[contentContainerStyle, list.data?.length ? STACKED : null]}
         CellRendererComponent={SteadyCell}
         renderItem={({ item, index }) => <Row item={item} index={index} />}
         {...list}

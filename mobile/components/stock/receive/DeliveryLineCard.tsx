@@ -20,7 +20,7 @@ export function DeliveryLineCard({ line, frozen }: DeliveryLineCardProps): React
   const money = useMoney();
   const quantityProblem = problemWith(typedUnits, line.quantity);
   return (
-    <Card className="gap-1 px-3 pb-3 pt-1.5">
+    <Card className="mt-3 gap-1 px-3 pb-3 pt-1.5">
       <View className="-mr-2 flex-row items-center gap-2">
         <NameAndCode name={name} details={[line.code]} />
         <IconButton

@@ -13,7 +13,6 @@ export function DeliveryLines(): ReactElement {
   const frozen = retryKey !== null;
   return (
     <DraftList
-      gap={12}
       data={lines}
       keyExtractor={(line) => line.productId}
       renderItem={({ item }) => <DeliveryLineCard line={item} frozen={frozen} />}
