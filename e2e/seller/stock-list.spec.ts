@@ -166,9 +166,8 @@ test('far down a long list, a live change reads only the pages near the screen',
     await phone.mouse.move(150, 500);
     await expect(async () => {
       await phone.mouse.wheel(0, step);
-      await expect(stockRow(phone, name)).toBeAttached({ timeout: 200 });
+      await expect(stockRow(phone, name)).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
-    await stockRow(phone, name).scrollIntoViewIfNeeded();
   };
   await expectRow(phone, 'Item 00001', [20, 0, 20]);
   await scrollUntil('Item 01000', 6000);
