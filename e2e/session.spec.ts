@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { STAND_IN_CODE } from '../test-support/fixtures';
 import { checkScreen, expect, test } from './support';
 import { askForCode, signOut } from './support/entry-steps';
@@ -135,17 +134,4 @@ test('a notice shows as a banner that opens its order', async ({ market, openAs 
   await market.advance(order, 'accepted', { customer, vendor });
   await button(page, 'View').click();
   await expect(page).toHaveURL(`/shop/order/${order.id}`);
-});
-
-test('a browser keeps only the script that is named by its text, so an upgrade reaches it', async ({
-  page,
-}) => {
-  const first = page.waitForResponse(/\/app\.\w+\.js$/);
-  const later = page.waitForResponse(/\/all-screens-\w+\.js$/);
-  const opened = await page.goto('/');
-  expect(opened.headers()['cache-control']).toBe('no-cache');
-  expect((await first).url()).toContain(hash('md5', await (await first).body()));
-  expect((await first).headers()['cache-control']).toContain('immutable');
-  await button(page, /^Shop/).click();
-  expect((await later).headers()['cache-control']).toBe('no-cache');
 });

@@ -1,11 +1,11 @@
-import { hash } from 'node:crypto';
-import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from './export-app.js';
 import { makeIfChanged } from './fingerprint.js';
 import { announce, root } from './shell.js';
+import { nameFirstScript, tuneScripts } from './web-scripts.js';
 
 const output = 'dist/web';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
@@ -29,22 +29,6 @@ async function precompress(folder) {
   );
 }
 
-/**
- * Expo names the first script before it writes in the addresses of the others, so a new build can
- * have different text under the same name. Named by its final text, a browser may keep it.
- * @param {string} folder
- * @returns {Promise<void>}
- */
-async function nameFirstScript(folder) {
-  const pageFile = join(folder, 'index.html');
-  const page = await readFile(pageFile, 'utf8');
-  const [script = ''] = /(?<=<script src=")[^"]+/.exec(page) ?? [];
-  const digest = hash('md5', await readFile(join(folder, script)));
-  const named = script.replace(/[^/]+$/, `app.${digest}.js`);
-  await rename(join(folder, script), join(folder, named));
-  await writeFile(pageFile, page.replace(script, named));
-}
-
 /** @returns {Promise<void>} */
 export function buildWeb() {
   const inputs = [
@@ -53,11 +37,13 @@ export function buildWeb() {
     'package-lock.json',
     'scripts/lib/build-web.js',
     'scripts/lib/export-app.js',
+    'scripts/lib/web-scripts.js',
   ];
   const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   return makeIfChanged({ output, inputs, settings: inlined }, async () => {
     announce('Building the web app (a minute or two the first time)');
     exportApp({ flags: '--platform web', output });
+    await tuneScripts(join(root, output));
     await nameFirstScript(join(root, output));
     await precompress(join(root, output));
   });

@@ -7,6 +7,7 @@ import { ctx } from 'expo-router/_ctx';
 import type { ComponentType, ReactElement } from 'react';
 import { InteractionManager } from 'react-native';
 
+import { keepCompiledCode } from './keep-compiled-code.web';
 import { laterScreen } from './preload-screens.web';
 
 // With no deadline, a list adds rows only when the browser reports idle time, which may be never.
@@ -34,3 +35,4 @@ function App(): ReactElement {
 }
 
 registerRootComponent(App);
+keepCompiledCode();

@@ -1,0 +1,46 @@
+import { hash } from 'node:crypto';
+import { expect, test } from './support';
+import { button } from './support/locators';
+
+test('a browser keeps only the script that is named by its text, so an upgrade reaches it', async ({
+  page,
+}) => {
+  const first = page.waitForResponse(/\/app\.\w+\.js$/);
+  const later = page.waitForResponse(/\/all-screens-\w+\.js$/);
+  const opened = await page.goto('/');
+  expect(opened.headers()['cache-control']).toBe('no-cache');
+  expect((await first).url()).toContain(hash('md5', await (await first).body()));
+  expect((await first).headers()['cache-control']).toContain('immutable');
+  await button(page, /^Shop/).click();
+  expect((await later).headers()['cache-control']).toBe('no-cache');
+});
+
+test('a return visit runs the kept script, and asks the server for the page', async ({ page }) => {
+  await page.goto('/health');
+  await page.evaluate(() => caches.open('/app.of-an-older-release.js'));
+  await page.goto('/');
+  const script = await page.locator('script[src*="/app."]').getAttribute('src');
+  await expect.poll(() => page.evaluate(() => caches.keys())).toEqual([script]);
+
+  const opened = await page.goto('/');
+  await expect(button(page, /^Shop/)).toBeVisible();
+  const kept = await page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .filter((entry) => entry.workerFinalSourceType === 'cache')
+      .map((entry) => new URL(entry.name).pathname),
+  );
+  expect(kept).toEqual([script]);
+  expect(opened.fromServiceWorker()).toBe(false);
+});
+
+test('the app still opens when the browser has thrown the kept script away', async ({ page }) => {
+  await page.goto('/');
+  await page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    for (const name of await caches.keys()) await caches.delete(name);
+  });
+  await page.goto('/');
+  await button(page, /^Shop/).click();
+  await expect(page).toHaveURL('/sign-in');
+});
