@@ -51,6 +51,15 @@
   }
 }
 
+@layer utilities {
+  /* For the rows of a long page. The margin lets a control reach past the row's edge. */
+  .drawn-when-near {
+    content-visibility: auto;
+    contain-intrinsic-block-size: auto 7rem;
+    overflow-clip-margin: 1rem;
+  }
+}
+
 /* Nothing scrolls these, and a browser does less for a box that cannot scroll. */
 .view.overflow-hidden,
 .letters[class*='line-clamp'] {

@@ -1,22 +1,29 @@
-const formats = new Map<string, Intl.NumberFormat>();
+interface CurrencyStyle {
+  formatter: Intl.NumberFormat;
+  digits: number;
+}
 
-function formatOf(currency: string): Intl.NumberFormat {
-  let format = formats.get(currency);
-  if (!format) {
-    format = new Intl.NumberFormat('en', { style: 'currency', currency });
-    formats.set(currency, format);
+const styles = new Map<string, CurrencyStyle>();
+
+function styleOf(currency: string): CurrencyStyle {
+  let style = styles.get(currency);
+  if (!style) {
+    const formatter = new Intl.NumberFormat('en', { style: 'currency', currency });
+    style = { formatter, digits: formatter.resolvedOptions().maximumFractionDigits ?? 2 };
+    styles.set(currency, style);
   }
-  return format;
+  return style;
 }
 
 /** 2 for dollars, 0 for yen. */
 export function currencyDigits(currency: string): number {
-  return formatOf(currency).resolvedOptions().maximumFractionDigits ?? 2;
+  return styleOf(currency).digits;
 }
 
 /** 1500 is "$15.00". */
 export function formatMoney(minor: number, currency: string): string {
-  return formatOf(currency).format(minor / 10 ** currencyDigits(currency));
+  const { formatter, digits } = styleOf(currency);
+  return formatter.format(minor / 10 ** digits);
 }
 
 /** 1500 is "15.00": what a form or a spreadsheet shows. */

@@ -5,10 +5,12 @@ import { Button, OfflineNotice, Text, View } from '@/components/kit';
 import { useConfig } from '@/hooks/use-config';
 import { useMoney } from '@/hooks/use-money';
 import { useOnline } from '@/hooks/use-online';
-import { type CartLine, subtotalOf } from '@/lib/cart/lines';
+import { subtotalOf } from '@/lib/cart/lines';
 import { t } from '@/lib/text';
+import { useCartStore } from '@/stores/cart';
 
-export function CartFooter({ lines }: { lines: CartLine[] }): ReactElement {
+export function CartFooter(): ReactElement {
+  const lines = useCartStore((cart) => cart.lines);
   const { format } = useMoney();
   const { deliveryFee } = useConfig();
   const online = useOnline();

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { StockBadge } from '@/components/catalog/StockBadge';
 import {
@@ -17,15 +18,15 @@ import {
 } from '@/components/kit';
 import { useMoney } from '@/hooks/use-money';
 import { photoSource } from '@/lib/api';
-import { type CartLine, mostOf, type StoreGroup } from '@/lib/cart/lines';
+import { type CartLine, linesFrom, mostOf, subtotalOf } from '@/lib/cart/lines';
 import { t } from '@/lib/text';
-import { removeLine, setLineQty } from '@/stores/cart';
+import { removeLine, setLineQty, useCartStore } from '@/stores/cart';
 
 function CartLineRow({ line }: { line: CartLine }): ReactElement {
   const { format } = useMoney();
   const { productId, name, qty, priceSnapshot, stock } = line;
   return (
-    <View className="border-b border-field pb-1">
+    <View className="border-b border-field pb-1 web:drawn-when-near">
       <View className="-mr-3 flex-row">
         <Tappable
           onPress={() => router.navigate(`/shop/product/${productId}`)}
@@ -68,24 +69,30 @@ function CartLineRow({ line }: { line: CartLine }): ReactElement {
   );
 }
 
-export function CartStoreGroup({ group }: { group: StoreGroup }): ReactElement {
+interface CartStoreGroupProps {
+  vendorId: string;
+  storeName: string;
+}
+
+export function CartStoreGroup({ vendorId, storeName }: CartStoreGroupProps): ReactElement {
+  const lines = useCartStore(useShallow((cart) => linesFrom(cart.lines, vendorId)));
   const { format } = useMoney();
   return (
     <Card className="gap-3 px-4 pb-4 pt-1">
       <Tappable
-        onPress={() => router.navigate(`/shop/store/${group.vendorId}`)}
+        onPress={() => router.navigate(`/shop/store/${vendorId}`)}
         className="-mb-2 min-h-11 flex-row items-center gap-2"
       >
         <Icon name="storefront-outline" color="brand-deep" />
         <Heading numberOfLines={1} className="shrink">
-          {group.storeName}
+          {storeName}
         </Heading>
         <Icon name="chevron-forward" size={16} color="outline" />
       </Tappable>
-      {group.lines.map((line) => (
+      {lines.map((line) => (
         <CartLineRow key={line.productId} line={line} />
       ))}
-      <AmountRow label={t('common.subtotal')} value={format(group.subtotal)} />
+      <AmountRow label={t('common.subtotal')} value={format(subtotalOf(lines))} />
     </Card>
   );
 }

@@ -17,7 +17,7 @@ export interface CartLine {
   onSale: boolean;
 }
 
-export interface StoreGroup {
+interface StoreGroup {
   vendorId: string;
   storeName: string;
   lines: CartLine[];
@@ -38,10 +38,16 @@ export const unitCount = (lines: CartLine[]): number =>
 export const subtotalOf = (lines: CartLine[]): number =>
   lines.reduce((sum, line) => sum + line.qty * line.priceSnapshot, 0);
 
+/** Each store's name by its id, in the order that they came into the cart. */
+export const storesIn = (lines: CartLine[]): Map<string, string> =>
+  new Map(lines.map((line) => [line.vendorId, line.storeName]));
+
+export const linesFrom = (lines: CartLine[], vendorId: string): CartLine[] =>
+  lines.filter((line) => line.vendorId === vendorId);
+
 export function groupByStore(lines: CartLine[]): StoreGroup[] {
-  const storeNames = new Map(lines.map((line) => [line.vendorId, line.storeName]));
-  return [...storeNames].map(([vendorId, storeName]) => {
-    const own = lines.filter((line) => line.vendorId === vendorId);
+  return [...storesIn(lines)].map(([vendorId, storeName]) => {
+    const own = linesFrom(lines, vendorId);
     return { vendorId, storeName, lines: own, subtotal: subtotalOf(own) };
   });
 }
@@ -50,7 +56,7 @@ export function totalsOf(
   lines: CartLine[],
   deliveryFee: number,
 ): { stores: number; subtotal: number; fees: number; total: number } {
-  const stores = groupByStore(lines).length;
+  const stores = storesIn(lines).size;
   const subtotal = subtotalOf(lines);
   return { stores, subtotal, fees: stores * deliveryFee, total: subtotal + stores * deliveryFee };
 }

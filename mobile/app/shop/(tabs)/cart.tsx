@@ -1,31 +1,31 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { CartFooter } from '@/components/cart/CartFooter';
+import { CartHeader } from '@/components/cart/CartHeader';
 import { CartNotices } from '@/components/cart/CartNotices';
 import { CartStoreGroup } from '@/components/cart/CartStoreGroup';
 import { EmptyCart } from '@/components/cart/EmptyCart';
-import { Header, ScrollScreen } from '@/components/kit';
+import { ScrollScreen } from '@/components/kit';
 import { useCartAvailability } from '@/hooks/cart/use-cart-availability';
-import { groupByStore, unitCount } from '@/lib/cart/lines';
-import { t } from '@/lib/text';
+import { storesIn } from '@/lib/cart/lines';
 import { useCartStore } from '@/stores/cart';
 
+/** Each part follows the cart by itself, so a tap draws one store's card and the totals. */
 export default function CartRoute(): ReactElement {
-  const lines = useCartStore((cart) => cart.lines);
+  const stores = useCartStore(useShallow((cart) => storesIn(cart.lines)));
   const refresh = useCartAvailability();
-  const count = unitCount(lines);
-  const subtitle = count > 0 ? t('common.items', { count }) : undefined;
   return (
     <ScrollScreen
       background="canvas"
-      header={<Header strip title={t('cart.title')} subtitle={subtitle} />}
-      footer={<CartFooter lines={lines} />}
+      header={<CartHeader />}
+      footer={<CartFooter />}
       onRefresh={refresh}
     >
       <CartNotices />
-      {count === 0 && <EmptyCart />}
-      {groupByStore(lines).map((group) => (
-        <CartStoreGroup key={group.vendorId} group={group} />
+      {stores.size === 0 && <EmptyCart />}
+      {[...stores].map(([vendorId, storeName]) => (
+        <CartStoreGroup key={vendorId} vendorId={vendorId} storeName={storeName} />
       ))}
     </ScrollScreen>
   );
