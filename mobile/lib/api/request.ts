@@ -68,6 +68,8 @@ async function exchange(key: RouteKey, call: Call, token: string | null): Promis
       responseType: call.responseType,
       signal: controller.signal,
       validateStatus: null,
+      // There are no cookies, and axios would ask the browser for one before each request.
+      withXSRFToken: false,
     });
   } catch (error) {
     if (call.signal?.aborted) throw error;
