@@ -140,3 +140,23 @@ test('the bands of a price range hold every price in it, and none far outside', 
       ELSE price BETWEEN low AND high END`);
   expect(wrong).toEqual([]);
 });
+
+test('a word that fills the table is found behind an import that lacks it', async () => {
+  const vendor = await market.vendor();
+  // Long rows make enough pages for the search's sample to call the word common.
+  const description = 'x'.repeat(1400);
+  const product = (name) => ({ name, description, categoryId: 'home', price: 900 });
+  const candles = Array.from({ length: 16_000 }, (_, index) => product(`Candle ${index}`));
+  await transact(market.context, (work) => insertProducts(work, vendor.id, candles));
+  await market.sql(`SELECT setval('products_seq_seq', nextval('products_seq_seq') + 7000)`);
+  await transact(market.context, (work) => insertProducts(work, vendor.id, [product('Vase')]));
+
+  const query = { q: 'candle', limit: 2 };
+  const first = await customer.call('GET /products', { query });
+  expect(first.items).toMatchObject([{ name: 'Candle 15999' }, { name: 'Candle 15998' }]);
+  expect(await names({ ...query, cursor: first.nextCursor })).toEqual([
+    'Candle 15997',
+    'Candle 15996',
+  ]);
+  expect(await names({ q: 'candle 12345' })).toEqual(['Candle 12345']);
+});

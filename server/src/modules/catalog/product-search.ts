@@ -8,6 +8,7 @@ import {
   afterCursor,
   inPriceRange,
   inSearchIndex,
+  matchesInSample,
   matchesOnShelf,
   type Search,
   shelf,
@@ -21,6 +22,7 @@ const productKey = z.int();
 /** How far back in `seq` the first turn walks, and how many rows it may take from the index. */
 const FIRST_TURN = { span: 6000, found: 1500 };
 const TURN_GROWTH = 8;
+const SAMPLED = 1 / 400;
 
 const columns = sql`
   p.id, p.seq, vendor_id, category_id, name, description, p.price, compare_at, stock, photos, tags,
@@ -71,7 +73,15 @@ const walk = (search: Search, span: number): RawBuilder<unknown> =>
     order by seq desc limit ${search.limit + 1}) walked`;
 
 /**
- * A page of all matches, or undefined if the index finds too many to sort. A shelf that ends within
+ * The index gathers every match before it gives the first, so it is not asked when a sample shows
+ * twice too many. Pages are counted, not rows, because an import puts like products side by side.
+ */
+const looksCommon = (search: Search, found: number): RawBuilder<unknown> => sql`
+  select count(distinct (ctid::text::point)[0]) >= ${Math.ceil(2 * found * SAMPLED)}
+  from ${matchesInSample(search, SAMPLED)}`;
+
+/**
+ * A page of all matches, or undefined if there are too many to sort. A shelf that ends within
  * the walk is not looked up, since the index would also find every match before the cursor.
  */
 async function pageFromIndex(
@@ -86,10 +96,13 @@ async function pageFromIndex(
   const { rows } = await sql<Row & { complete: boolean }>`
     with older as materialized (
       select from ${shelf(search)} and seq <= ${walkEnd(search, span)} order by seq desc limit 1
+    ), common as materialized (
+      select from older where (${looksCommon(search, found)})
     ), hits as materialized (
-      select ctid, seq, price from ${inSearchIndex(search)} and exists (table older) limit ${found}
+      select ctid, seq, price from ${inSearchIndex(search)}
+        and exists (table older) and not exists (table common) limit ${found}
     )
-    select * from (select count(*) < ${found} as complete from hits) tally
+    select * from (select count(*) < ${found} and not exists (table common) as complete from hits) tally
       left join lateral (${newestOf(sorted, search)}) page on true
     order by seq desc`.execute(db);
   return rows[0]?.complete ? pageOf(rows[0].id ? rows : [], search) : undefined;

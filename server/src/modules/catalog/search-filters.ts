@@ -17,12 +17,14 @@ const hasWords = ({ words }: Search): Fragment => when(words, sql`and words @@ $
 
 export const afterCursor = ({ before }: Search): Fragment => when(before, sql`and seq < ${before}`);
 
+const inPlace = ({ storeId, categoryId }: Search): Fragment => sql`
+  ${when(storeId, sql`and vendor_id = ${storeId}`)}
+  ${when(categoryId, sql`and category_id = ${categoryId}`)}`;
+
 /** The products of the chosen store and category, which indexes hold in newest-first order. */
 export function shelf(search: Search): Fragment {
   const { storeId, categoryId } = search;
-  return sql`${onSale}
-    ${when(storeId, sql`and vendor_id = ${storeId}`)}
-    ${when(categoryId, sql`and category_id = ${categoryId}`)}
+  return sql`${onSale} ${inPlace(search)}
     ${(storeId ?? categoryId) ? sql`` : sql`and seq > 0 /* products_newest */`}
     ${afterCursor(search)}`;
 }
@@ -34,6 +36,12 @@ export const inPriceRange = ({ minPrice, maxPrice }: Search): Fragment => sql`
 /** Checked row by row: `coalesce` keeps the planner off the search index, and expecting many. */
 export const matchesOnShelf = (search: Search): Fragment =>
   sql`${shelf(search)} and coalesce(true ${hasWords(search)} ${inPriceRange(search)}, false)`;
+
+/** The matches on a share of the table's pages, which are the same ones each time. */
+export function matchesInSample(search: Search, share: number): Fragment {
+  return sql`products tablesample system (${sql.lit(share * 100)}) repeatable (0)
+    where active and not archived ${hasWords(search)} ${inPriceRange(search)} ${inPlace(search)}`;
+}
 
 /**
  * The search as conditions that only the index products_search can serve. It ignores the cursor,
