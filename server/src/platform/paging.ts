@@ -1,4 +1,4 @@
-import { isStorable, limits, type Page } from '@marketplace/contract';
+import { isStorable, type Page } from '@marketplace/contract';
 import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import { invalidField } from './errors';
@@ -17,15 +17,13 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
 }
 
 /**
- * A LIMIT that fetches more than a page. It is one of a few literals, because a plan is kept for
- * each statement's text, and one made without knowing the limit expects to read much of the table.
+ * A LIMIT that fetches one row more than a page. The planner takes a limit that it cannot see for a
+ * tenth of the rows, and so reads in index order and stops early. Shown a figure above the average
+ * store's rows, it would sort all of the largest store's for each page.
  */
-export function pageLimit(limit: number): RawBuilder<unknown> {
-  const rows = [limits.pageSize, limits.maxPageSize].find((size) => size >= limit);
-  return sql`limit ${sql.lit((rows ?? limits.batchLines) + 1)}`;
-}
+export const pageLimit = (limit: number): RawBuilder<unknown> => sql`limit ${limit + 1}`;
 
-/** Takes rows fetched with `pageLimit`: any beyond the page show that another follows. */
+/** Takes rows fetched with `pageLimit`: the one beyond the page shows that another follows. */
 export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unknown): Page<Row> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   if (last === undefined) return { items: rows, nextCursor: null };

@@ -62,15 +62,11 @@ async function pageFrom(
 const walkEnd = (search: Search, span: number): RawBuilder<unknown> =>
   sql`(select seq - ${span} from ${shelf(search)} order by seq desc limit 1)`;
 
-/**
- * The planner takes a limit that it cannot see for a tenth of the rows, and so stops early in index
- * order even where it expects a small shelf. Otherwise it would read and sort the whole span.
- */
 const walk = (search: Search, span: number): RawBuilder<unknown> =>
   sql`(
     select ctid, seq from ${matchesOnShelf(search)} and seq > ${walkEnd(search, span)}
       and (select status = 'approved' from vendors where id = vendor_id)
-    order by seq desc limit ${search.limit + 1}) walked`;
+    order by seq desc ${pageLimit(search.limit)}) walked`;
 
 /**
  * The index gathers every match before it gives the first, so it is not asked when a sample shows
