@@ -58,6 +58,16 @@
     contain-intrinsic-block-size: auto 7rem;
     overflow-clip-margin: 1rem;
   }
+
+  /* Dims a pressed disc, whose text colour is its fill. Opacity would rebuild the page's layers. */
+  .pales:active {
+    opacity: 1 !important;
+  }
+
+  .pales:active:enabled > * {
+    background-color: color-mix(in srgb, currentColor 60%, white);
+    -webkit-text-fill-color: color-mix(in srgb, currentColor 60%, white);
+  }
 }
 
 /* Nothing scrolls these, and a browser does less for a box that cannot scroll. */

@@ -92,10 +92,10 @@ export function IconButton({
       repeats={repeats}
       disabled={disabled}
       onPress={() => onPress()}
-      className="h-11 w-11 items-center justify-center"
+      className={`h-11 w-11 items-center justify-center ${fill ? 'web:pales' : ''}`}
     >
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full ${disabled ? 'opacity-30' : 'opacity-100'} ${fill ? `bg-${fill}` : ''}`}
+        className={`h-9 w-9 items-center justify-center rounded-full ${disabled ? 'opacity-30' : 'opacity-100'} ${fill ? `bg-${fill} text-${fill}` : ''}`}
       >
         <Icon name={icon} size={fill ? 20 : 24} color={color} />
       </View>
