@@ -2,12 +2,14 @@ import { hash } from 'node:crypto';
 import { expect, test } from './support';
 import { button } from './support/locators';
 
-test('a browser keeps only the script that is named by its text, so an upgrade reaches it', async ({
+test('a browser keeps only scripts that are named by their text, so an upgrade reaches it', async ({
   page,
 }) => {
   const first = page.waitForResponse(/\/app\.\w+\.js$/);
   const later = page.waitForResponse(/\/all-screens-\w+\.js$/);
+  const warmUp = page.waitForEvent('worker');
   const opened = await page.goto('/');
+  expect((await warmUp).url()).toMatch(/\/warm-up\.\w{32}\.js$/);
   expect(opened.headers()['cache-control']).toBe('no-cache');
   expect((await first).url()).toContain(hash('md5', await (await first).body()));
   expect((await first).headers()['cache-control']).toContain('immutable');

@@ -5,7 +5,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from './export-app.js';
 import { makeIfChanged } from './fingerprint.js';
 import { announce, root } from './shell.js';
-import { nameFirstScript, tuneScripts } from './web-scripts.js';
+import { linkScripts, tuneScripts } from './web-scripts.js';
 
 const output = 'dist/web';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
@@ -44,7 +44,7 @@ export function buildWeb() {
     announce('Building the web app (a minute or two the first time)');
     exportApp({ flags: '--platform web', output });
     await tuneScripts(join(root, output));
-    await nameFirstScript(join(root, output));
+    await linkScripts(join(root, output));
     await precompress(join(root, output));
   });
 }

@@ -31,17 +31,33 @@ export async function tuneScripts(folder) {
 }
 
 /**
+ * Named by its text, a script may be kept by a browser for good.
+ * @param {string} folder
+ * @param {string} script
+ * @param {string} name
+ * @returns {Promise<string>} Its new address.
+ */
+async function nameByText(folder, script, name) {
+  const digest = hash('md5', await readFile(join(folder, script)));
+  const named = script.replace(/[^/]+$/, `${name}.${digest}.js`);
+  await rename(join(folder, script), join(folder, named));
+  return named;
+}
+
+/**
  * Expo names the first script before it writes in the addresses of the others, so a new build can
- * have different text under the same name. Named by its final text, a browser may keep it.
+ * have different text under Expo's name.
  * @param {string} folder
  * @returns {Promise<void>}
  */
-export async function nameFirstScript(folder) {
+export async function linkScripts(folder) {
   const pageFile = join(folder, 'index.html');
   const page = await readFile(pageFile, 'utf8');
-  const [script = ''] = /(?<=<script src=")[^"]+/.exec(page) ?? [];
-  const digest = hash('md5', await readFile(join(folder, script)));
-  const named = script.replace(/[^/]+$/, `app.${digest}.js`);
-  await rename(join(folder, script), join(folder, named));
-  await writeFile(pageFile, page.replace(script, named));
+  const [exported = ''] = /(?<=<script src=")[^"]+/.exec(page) ?? [];
+  const first = await nameByText(folder, exported, 'app');
+  const warmUp = await nameByText(folder, '/warm-up.js', 'warm-up');
+  await writeFile(
+    pageFile,
+    page.replace(exported, first).replace('</title>', `$&<script async src="${warmUp}"></script>`),
+  );
 }
