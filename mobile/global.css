@@ -2,11 +2,34 @@
 @tailwind components;
 @tailwind utilities;
 
-/* For components/kit/elements.web.tsx and Glyph.web.tsx. */
+@layer base {
+  * {
+    box-sizing: border-box;
+    border: 0 solid;
+  }
+
+  html {
+    font-family: Inter, system-ui, sans-serif;
+    line-height: 1.5;
+  }
+
+  button {
+    padding: 0;
+    font: inherit;
+    color: inherit;
+    background: none;
+    touch-action: manipulation;
+  }
+
+  button:enabled {
+    cursor: pointer;
+  }
+}
+
+/* For the kit's .web twins. */
 @layer components {
+  /* A browser makes a layer of each positioned box, so an absolute one's parent says `relative`. */
   .view {
-    position: relative;
-    z-index: 0;
     display: flex;
     flex-direction: column;
     flex-shrink: 0;
@@ -16,13 +39,19 @@
     min-height: 0;
   }
 
-  .control {
-    touch-action: manipulation;
+  .scroller {
+    flex: 1 1 auto;
+    overflow: hidden auto;
+    overflow-anchor: none;
+    transform: translateZ(0);
+  }
+
+  /* A change in one row then repaints only that row. */
+  .list-row {
+    contain: layout;
   }
 
   .letters {
-    position: relative;
-    font-family: Inter, system-ui, sans-serif;
     text-align: start;
     white-space: pre-wrap;
     overflow-wrap: break-word;
@@ -40,7 +69,6 @@
   }
 
   .glyph {
-    position: relative;
     flex-shrink: 0;
     width: 1em;
     height: 1em;
@@ -86,7 +114,7 @@ body {
   margin-inline: auto;
 }
 
-/* Tailwind's own placeholder grey is too faint to read. */
+/* The browser's own placeholder grey is too faint to read. */
 input::placeholder,
 textarea::placeholder {
   color: theme('colors.ink-soft');
@@ -95,4 +123,5 @@ textarea::placeholder {
 /* The tab navigator only stacks the other tabs behind, where each frame would still paint them. */
 [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
+  content-visibility: hidden;
 }

@@ -29,6 +29,13 @@ function findCutOff(): string[] {
     .map((element) => element.ariaLabel || element.textContent || element.outerHTML.slice(0, 120));
 }
 
+/** Runs in the page. A phone places an absolute box in its parent, and so must the web build. */
+function findAstray(): string[] {
+  return [...document.querySelectorAll<HTMLElement>('.absolute')]
+    .filter(({ offsetParent, parentElement }) => offsetParent && offsetParent !== parentElement)
+    .map((element) => element.outerHTML.slice(0, 120));
+}
+
 /** Half-faded text would fail the contrast check. Spinners never finish, so they are left be. */
 function animationsHaveEnded(): boolean {
   return document
@@ -56,6 +63,8 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
       .poll(() => page.evaluate(findCutOff), { message: `${name}: cut off at ${size.width} wide` })
       .toEqual([]);
   }
+
+  expect.soft(await page.evaluate(findAstray), `${name}: no relative parent`).toEqual([]);
 
   // The app has no frames, and this mode spares a second page for every scan.
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

@@ -14,7 +14,7 @@ export function CartButton({ color = 'ink' }: { color?: ColorName }): ReactEleme
     <Tappable
       aria-label={t('cart.open', { items: t('common.items', { count }) })}
       onPress={() => openShopTab('/shop/cart')}
-      className="h-11 w-11 items-center justify-center"
+      className="relative h-11 w-11 items-center justify-center"
     >
       <Icon name="cart-outline" size={26} color={color} />
       <CountBadge count={count} className="right-0 top-0" />

@@ -17,8 +17,8 @@ interface ProductTileProps {
 export function ProductTile({ product, showStore }: ProductTileProps): ReactElement {
   const canBuy = product.storeOpen && product.stock > 0;
   return (
-    <View className="grow overflow-hidden rounded-xl bg-surface">
-      <Tappable onPress={() => openProduct(product)} className="grow">
+    <View className="relative grow overflow-hidden rounded-xl bg-surface">
+      <Tappable onPress={() => openProduct(product)} className="relative grow">
         <Picture
           uri={photoSource(product.photos[0], 'thumb')?.uri}
           className={`h-36 ${canBuy ? 'opacity-100' : 'opacity-50'}`}

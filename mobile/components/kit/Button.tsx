@@ -52,7 +52,7 @@ export function Button({
       onPress={() => onPress()}
       className={`min-h-11 min-w-11 justify-center ${className}`}
     >
-      <View className={`items-center justify-center ${shape} ${box}`}>
+      <View className={`relative items-center justify-center ${shape} ${box}`}>
         <View className={`flex-row items-center gap-1.5 ${busy ? 'opacity-0' : 'opacity-100'}`}>
           {icon && <Icon name={icon} size={small ? 16 : 20} color={color} />}
           <Text variant={small ? 'label' : 'section'} color={color} className="shrink text-center">

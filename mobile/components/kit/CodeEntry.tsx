@@ -39,7 +39,7 @@ export function CodeEntry({
 
   return (
     <View className="items-center gap-2">
-      <View className="w-full">
+      <View className="relative w-full">
         <View aria-hidden className="flex-row justify-center gap-2">
           {Array.from({ length }, (_, index) => (
             <View

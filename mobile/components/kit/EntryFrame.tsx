@@ -42,7 +42,7 @@ export function EntryFrame({
           </Text>
         ) : null}
       </View>
-      <View className="-mt-8 grow gap-4 rounded-t-3xl bg-surface p-6">
+      <View className="relative -mt-8 grow gap-4 rounded-t-3xl bg-surface p-6">
         <View className="gap-1">
           <Heading level={1} variant="title" className={`text-center ${back ? 'px-8' : 'px-0'}`}>
             {title}

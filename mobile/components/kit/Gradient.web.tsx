@@ -4,10 +4,5 @@ import { View } from './elements';
 
 /** expo-linear-gradient measures itself and draws again, for an angle that never changes here. */
 export function Gradient({ className = '', ...props }: ViewProps): ReactElement {
-  return (
-    <View
-      className={`bg-header-start bg-gradient-to-r from-header-start to-header-end ${className}`}
-      {...props}
-    />
-  );
+  return <View className={`bg-header-start bg-header ${className}`} {...props} />;
 }

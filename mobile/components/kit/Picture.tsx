@@ -25,7 +25,7 @@ export function Picture({
   className,
 }: PictureProps): ReactElement {
   return (
-    <View className={`items-center justify-center overflow-hidden bg-field ${className}`}>
+    <View className={`relative items-center justify-center overflow-hidden bg-field ${className}`}>
       <Icon name={icon} size={24} color="outline" />
       {uri ? <PictureImage uri={uri} previewUri={previewUri} label={label} fit={fit} /> : null}
     </View>

@@ -4,15 +4,15 @@ import type { PictureImageProps } from './PictureImage';
 /** The browser's own element. expo-image wraps it in layers that a moving list pays for. */
 export function PictureImage({ uri, previewUri, label, fit }: PictureImageProps): ReactElement {
   const [loadedUri, setLoadedUri] = useState<string>();
-  const style = { position: 'absolute', width: '100%', height: '100%', objectFit: fit } as const;
+  const look = `absolute h-full w-full ${fit === 'cover' ? 'object-cover' : 'object-contain'}`;
   return (
     <>
-      {previewUri && loadedUri !== uri ? <img src={previewUri} alt="" style={style} /> : null}
+      {previewUri && loadedUri !== uri ? <img src={previewUri} alt="" className={look} /> : null}
       <img
         key={uri}
         src={uri}
         alt={label}
-        style={style}
+        className={look}
         onLoad={previewUri ? () => setLoadedUri(uri) : undefined}
       />
     </>

@@ -41,11 +41,11 @@ export function FigureTile({
   onPress,
   className = 'flex-1',
 }: FigureTileProps): ReactElement {
-  const box = `min-h-28 gap-1 overflow-hidden border p-4 ${FIGURE_LOOKS[variant]} ${className}`;
+  const box = `relative min-h-28 gap-1 overflow-hidden border p-4 ${FIGURE_LOOKS[variant]} ${className}`;
   const content = (
     <>
       <View className={`absolute -bottom-9 -right-9 h-[72px] w-[72px] rounded-full bg-${corner}`} />
-      <View className="flex-row items-start gap-2">
+      <View className="relative flex-row items-start gap-2">
         <Text variant="label" color="ink-body" className="flex-1">
           {label}
         </Text>
@@ -56,11 +56,12 @@ export function FigureTile({
         weight="bold"
         numberOfLines={1}
         adjustsFontSizeToFit
+        className="relative"
       >
         {value}
       </Text>
       {note ? (
-        <Text variant="caption" className="pr-5">
+        <Text variant="caption" className="relative pr-5">
           {note}
         </Text>
       ) : null}

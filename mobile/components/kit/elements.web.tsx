@@ -21,9 +21,7 @@ export function Control({
     event.stopPropagation();
     onPress(event as unknown as GestureResponderEvent);
   };
-  return (
-    <button type="button" className={`view control ${className}`} onClick={press} {...props} />
-  );
+  return <button type="button" className={`view ${className}`} onClick={press} {...props} />;
 }
 
 export function Letters({

@@ -21,7 +21,7 @@ function Tool({ name, icon, href, inProgress = false }: ToolProps): ReactElement
       onPress={() => router.navigate(href)}
       className="min-w-14 grow items-center gap-1"
     >
-      <View>
+      <View className="relative">
         <IconDisc name={icon} size={40} fill="seller-ground" />
         {inProgress && (
           <View className="absolute -right-0.5 -top-0.5 h-3.5 w-3.5 rounded-full border-2 border-surface bg-brand" />

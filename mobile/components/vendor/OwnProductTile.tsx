@@ -16,7 +16,7 @@ export function OwnProductTile({ product: saved }: { product: VendorProduct }): 
   return (
     <Card
       variant="seller"
-      className="grow overflow-hidden"
+      className="relative grow overflow-hidden"
       onPress={() => router.navigate(`/sell/product/${product.id}`)}
     >
       <Picture

@@ -12,7 +12,7 @@ function LowRow({ product: { id, name, stock } }: { product: VendorProduct }): R
   return (
     <Tappable
       onPress={() => router.navigate(`/sell/stock/${id}`)}
-      className="min-h-12 flex-row items-center gap-3 overflow-hidden rounded-lg border border-line bg-surface py-2 pl-4 pr-3"
+      className="relative min-h-12 flex-row items-center gap-3 overflow-hidden rounded-lg border border-line bg-surface py-2 pl-4 pr-3"
     >
       <View className="absolute inset-y-0 left-0 w-1.5 bg-brand" />
       <Text variant="label" numberOfLines={2} className="flex-1">

@@ -28,7 +28,7 @@ interface PhotoCellProps {
 
 function PhotoCell({ number, onRemove, children }: PhotoCellProps): ReactElement {
   return (
-    <View className="w-1/3 p-1">
+    <View className="relative w-1/3 p-1">
       {children}
       {onRemove && (
         <View className="absolute right-0 top-0">
