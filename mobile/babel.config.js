@@ -2,8 +2,16 @@ module.exports = function babelConfig(api) {
   api.cache(true);
   return {
     presets: [
-      // zustand reads import.meta, which neither Hermes nor a classic web script can parse.
-      ['babel-preset-expo', { jsxImportSource: 'nativewind', unstable_transformImportMeta: true }],
+      [
+        'babel-preset-expo',
+        {
+          jsxImportSource: 'nativewind',
+          // zustand reads import.meta, which neither Hermes nor a classic web script can parse.
+          unstable_transformImportMeta: true,
+          // A component that the compiler skipped in silence would draw all of its children anew.
+          'react-compiler': { panicThreshold: 'all_errors' },
+        },
+      ],
       'nativewind/babel',
     ],
   };

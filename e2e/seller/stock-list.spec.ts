@@ -8,7 +8,7 @@ import {
   scan,
   stockRow,
 } from '../support/seller-steps';
-import { button, field, mentioned } from '../support/locators';
+import { button, field, mentioned, scrollTo } from '../support/locators';
 
 test('rapid taps show before the server answers, and are all saved', async ({ market, openAs }) => {
   const vendor = await market.vendor();
@@ -162,15 +162,8 @@ test('far down a long list, a live change reads only the pages near the screen',
       body: { kind: 'sold_in_shop', lines: [{ productId: id, delta: -1 }] },
     });
   };
-  const scrollUntil = async (name, step) => {
-    await phone.mouse.move(150, 500);
-    await expect(async () => {
-      await phone.mouse.wheel(0, step);
-      await expect(stockRow(phone, name)).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
-  };
   await expectRow(phone, 'Item 00001', [20, 0, 20]);
-  await scrollUntil('Item 01000', 6000);
+  await scrollTo(stockRow(phone, 'Item 01000'), 6000);
 
   const reads = [];
   phone.on(

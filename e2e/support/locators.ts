@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 type Scope = Page | Locator;
 
@@ -18,3 +18,13 @@ export const mentioned = (page: Page, text: string | RegExp): Locator =>
 
 export const openTab = (page: Page, name: string): Promise<void> =>
   page.getByRole('tab', { name }).click();
+
+/** Turns the wheel over a list by `step` pixels at a time, until the row is on screen. */
+export async function scrollTo(row: Locator, step: number): Promise<void> {
+  const { mouse } = row.page();
+  await mouse.move(150, 500);
+  await expect(async () => {
+    await mouse.wheel(0, step);
+    await expect(row).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}

@@ -3,7 +3,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { Button, Gradient, QueryView, SectionTitle, Tappable, Text, View } from '@/components/kit';
+import {
+  Button,
+  Gradient,
+  QueryView,
+  SectionTitle,
+  Tappable,
+  Text,
+  useNextPage,
+  View,
+} from '@/components/kit';
 import { openStore } from '@/hooks/catalog/open';
 import type { ApiList } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';
@@ -32,6 +41,7 @@ function StoreTile({ store }: { store: Store }): ReactElement {
 }
 
 export function StoreShelf({ stores }: { stores: ApiList<Store> }): ReactElement {
+  const askForMore = useNextPage(stores);
   const seeAll = (
     <Button
       variant="link"
@@ -55,7 +65,7 @@ export function StoreShelf({ stores }: { stores: ApiList<Store> }): ReactElement
             keyExtractor={(store) => store.id}
             renderItem={({ item }) => <StoreTile store={item} />}
             initialNumToRender={4}
-            onEndReached={() => stores.hasNextPage && void stores.fetchNextPage()}
+            onEndReached={askForMore}
             ListEmptyComponent={<Text>{t('catalog.noStores')}</Text>}
             contentContainerStyle={{ gap: 8, paddingHorizontal: 12 }}
           />

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import { t } from '@/lib/text';
 import { View } from './elements';
 import { FieldFrame, SearchPill, type FieldFrameProps } from './Field';
@@ -7,6 +6,7 @@ import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { VirtualList } from './VirtualList';
 
 const SEARCHABLE_FROM = 15;
 
@@ -73,13 +73,12 @@ export function OptionSheet<Value extends string>({
           <SearchPill label={t('common.search')} value={search} onChangeText={setSearch} />
         </View>
       )}
-      <FlatList
-        data={matches}
-        keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={SEARCHABLE_FROM}
-        ListEmptyComponent={<Text className="p-6 text-center">{t('common.noMatches')}</Text>}
-        renderItem={({ item }) => (
+      <VirtualList
+        items={matches}
+        keyOf={(option) => option.value}
+        firstRows={SEARCHABLE_FROM}
+        empty={<Text className="p-6 text-center">{t('common.noMatches')}</Text>}
+        renderItem={(item) => (
           <OptionRow
             option={item}
             selected={item.value === value}

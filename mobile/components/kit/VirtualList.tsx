@@ -1,40 +1,20 @@
 import { createContext, memo, use, type ReactElement } from 'react';
-import {
-  type CellRendererProps,
-  FlatList,
-  type FlatListProps,
-  Platform,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type CellRendererProps, FlatList, View, type ViewToken } from 'react-native';
+import { colors } from '@/constants/tokens';
+import { SCREENFULS_TO_END, type VirtualListProps } from './list-props';
+import { usePullToRefresh } from './use-pull-to-refresh';
+import { useSteadyHandler } from './use-steady-handler';
 
-/** A browser lays out and paints the rows that are out of sight too. */
-const SCREENFULS_KEPT = Platform.OS === 'web' ? 3 : 5;
+const SCREENFULS_KEPT = 5;
 
-/** A browser's flex column lays out every row again for each one that is added. So no `gap`. */
-const STACKED = Platform.select({ web: { display: 'block' } }) as ViewStyle | undefined;
-
-interface RowProps<Item> {
-  item: Item;
-  index: number;
-}
-
-type RenderRow<Item> = (row: RowProps<Item>) => ReactElement;
-
-/** A row draws its own separator, since a cell is not drawn again when its neighbours change. */
-export interface VirtualListProps<Item> extends Omit<
-  FlatListProps<Item>,
-  'renderItem' | 'ItemSeparatorComponent'
-> {
-  renderItem: RenderRow<Item>;
-}
+type RenderItem<Item> = VirtualListProps<Item>['renderItem'];
 
 /** Takes a new `renderItem` to the rows, past the cells that stand still. */
-const RenderContext = createContext<RenderRow<never> | null>(null);
+const RenderContext = createContext<RenderItem<never> | null>(null);
 
-const Row = memo(function Row({ item, index }: RowProps<unknown>): ReactElement {
-  const render = use(RenderContext) as RenderRow<unknown>;
-  return render({ item, index });
+const Row = memo(function Row({ item, index }: { item: unknown; index: number }): ReactElement {
+  const render = use(RenderContext) as RenderItem<unknown>;
+  return render(item, index);
 });
 
 function Cell({
@@ -50,23 +30,38 @@ function Cell({
 const SteadyCell = memo(Cell, (old, next) => old.item === next.item && old.index === next.index);
 
 /** Draws only the rows that changed, and new ones a few at a time, so that no frame is held up. */
-export function VirtualList<Item>({
-  renderItem,
-  contentContainerStyle,
-  ...list
-}: VirtualListProps<Item>): ReactElement {
+export function VirtualList<Item>(list: VirtualListProps<Item>): ReactElement {
+  const { background, paddingVertical, paddingHorizontal } = list;
+  const refreshControl = usePullToRefresh(list.onRefresh);
+  // FlatList keeps the handler that it was first given.
+  const reportRows = useSteadyHandler(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    const rows = viewableItems.flatMap(({ index }) => index ?? []);
+    if (rows.length > 0) list.onRowsInView?.(Math.min(...rows), Math.max(...rows));
+  });
   return (
-    <RenderContext value={renderItem}>
+    <RenderContext value={list.renderItem}>
       <FlatList
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+        data={list.items}
+        keyExtractor={list.keyOf}
+        numColumns={list.columns}
+        CellRendererComponent={SteadyCell}
+        renderItem={({ item, index }) => <Row item={item} index={index} />}
+        ListHeaderComponent={list.header}
+        ListEmptyComponent={list.empty}
+        ListFooterComponent={list.footer}
+        initialNumToRender={list.firstRows}
         windowSize={SCREENFULS_KEPT}
         maxToRenderPerBatch={2}
         updateCellsBatchingPeriod={10}
-        contentContainerStyle={[contentContainerStyle, list.data?.length ? STACKED : null]}
-        CellRendererComponent={SteadyCell}
-        renderItem={({ item, index }) => <Row item={item} index={index} />}
-        {...list}
+        keyboardShouldPersistTaps="handled"
+        // Android drops the keyboard when the focused row is clipped.
+        removeClippedSubviews={list.holdsInputs ? false : undefined}
+        refreshControl={refreshControl}
+        onViewableItemsChanged={list.onRowsInView && reportRows}
+        onEndReached={list.onNearEnd}
+        onEndReachedThreshold={SCREENFULS_TO_END}
+        style={background && { backgroundColor: colors[background] }}
+        contentContainerStyle={{ flexGrow: 1, paddingVertical, paddingHorizontal }}
       />
     </RenderContext>
   );

@@ -1,10 +1,8 @@
 import type { SettlementLine } from '@marketplace/contract';
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 
-import { Card, Header, QueryView, Screen, Text, View } from '@/components/kit';
-import { usePullToRefresh } from '@/components/kit/use-pull-to-refresh';
+import { Card, Header, QueryView, Screen, Text, View, VirtualList } from '@/components/kit';
 import { orderName } from '@/components/orders/order-text';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { useDates } from '@/hooks/use-dates';
@@ -47,21 +45,24 @@ function LineRow({ line, onPress }: { line: SettlementLine; onPress?: () => void
 /** One settlement, with a line for each of its orders. */
 export function SettlementLines({ id, back, onOpenOrder }: SettlementLinesProps): ReactElement {
   const query = useApiQuery('GET /settlements/:id', { params: { id } });
-  const refreshControl = usePullToRefresh(query.refetch);
   return (
     <Screen background="canvas" header={<Header title={t('money.settlement')} back={back} />}>
       <QueryView query={query}>
         {(settlement) => (
-          <FlatList
-            tabIndex={0}
-            data={settlement.lines}
-            keyExtractor={({ orderId }) => orderId}
-            renderItem={({ item }) => (
-              <LineRow line={item} onPress={onOpenOrder && (() => onOpenOrder(item.orderId))} />
+          <VirtualList
+            items={settlement.lines}
+            keyOf={({ orderId }) => orderId}
+            renderItem={(item) => (
+              <View className="pt-3">
+                <LineRow line={item} onPress={onOpenOrder && (() => onOpenOrder(item.orderId))} />
+              </View>
             )}
-            ListHeaderComponent={<SettlementCard settlement={settlement} />}
-            refreshControl={refreshControl}
-            contentContainerStyle={{ padding: 16, gap: 12 }}
+            header={<SettlementCard settlement={settlement} />}
+            firstRows={8}
+            paddingVertical={16}
+            paddingHorizontal={16}
+            background="canvas"
+            onRefresh={query.refetch}
           />
         )}
       </QueryView>

@@ -55,10 +55,6 @@ export function useLongList<Key extends LongKey>(
 
   const showRows = (first: number, last: number): void => {
     if (pages.show(first, last)) void list.refetch({ cancelRefetch: false });
-    // A live change cancels a next page that is on its way, and the list asks only once.
-    const loaded = list.data?.pages.reduce((rows, page) => rows + page.items.length, 0);
-    if (last + 1 === loaded && list.hasNextPage && list.isSuccess && !list.isFetching)
-      void list.fetchNextPage();
   };
   return { ...list, showRows };
 }

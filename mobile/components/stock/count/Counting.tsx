@@ -91,16 +91,16 @@ export function Counting(): ReactElement {
       )}
       <DraftList
         key={search.q}
-        data={shown}
-        keyExtractor={([id]) => id}
-        renderItem={({ item, index }) => (
+        items={shown}
+        keyOf={([id]) => id}
+        renderItem={(item, index) => (
           <>
             {index > 0 && <Hairline />}
             <CountRow product={item} />
           </>
         )}
-        ListHeaderComponent={search.q ? null : aboveRows}
-        ListEmptyComponent={
+        header={search.q ? null : aboveRows}
+        empty={
           <EmptyState
             icon="clipboard-outline"
             title={t(`stock.count.emptyViews.${search.q ? 'all' : view}`)}

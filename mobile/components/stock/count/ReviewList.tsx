@@ -40,10 +40,10 @@ export function ReviewList({ review }: { review: CountReview }): ReactElement {
   return (
     <>
       <DraftList
-        data={review.lines}
-        keyExtractor={(line) => line.productId}
-        renderItem={({ item }) => <ReviewRow line={item} onRecount={setRecounting} />}
-        ListHeaderComponent={<Totals review={review} />}
+        items={review.lines}
+        keyOf={(line) => line.productId}
+        renderItem={(item) => <ReviewRow line={item} onRecount={setRecounting} />}
+        header={<Totals review={review} />}
       />
       {recounting && <RecountSheet line={recounting} onClose={() => setRecounting(null)} />}
     </>

@@ -13,10 +13,10 @@ export function DeliveryLines(): ReactElement {
   const frozen = retryKey !== null;
   return (
     <DraftList
-      data={lines}
-      keyExtractor={(line) => line.productId}
-      renderItem={({ item }) => <DeliveryLineCard line={item} frozen={frozen} />}
-      ListHeaderComponent={
+      items={lines}
+      keyOf={(line) => line.productId}
+      renderItem={(item) => <DeliveryLineCard line={item} frozen={frozen} />}
+      header={
         <Field
           label={t('stock.receive.reference')}
           placeholder={t('stock.receive.referenceHint')}
@@ -26,7 +26,7 @@ export function DeliveryLines(): ReactElement {
           onChangeText={setDeliveryReference}
         />
       }
-      ListEmptyComponent={
+      empty={
         <EmptyState
           icon="download-outline"
           title={t('stock.receive.emptyTitle')}
