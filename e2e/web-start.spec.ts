@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { expect, test } from './support';
-import { button } from './support/locators';
+import { button, openTab } from './support/locators';
 
 test('a browser keeps only scripts that are named by their text, so an upgrade reaches it', async ({
   page,
@@ -45,4 +45,35 @@ test('the app still opens when the browser has thrown the kept script away', asy
   await page.goto('/');
   await button(page, /^Shop/).click();
   await expect(page).toHaveURL('/sign-in');
+});
+
+test('a return visit opens its own area, and Back finds the screens as they were left', async ({
+  market,
+  openAs,
+}) => {
+  const phone = await openAs(await market.customer());
+  await expect(phone).toHaveURL('/shop');
+  await phone.goto('/');
+  await expect(phone).toHaveURL('/shop');
+  const seeAll = await button(phone, 'See all stores').elementHandle();
+  await seeAll.click();
+  await expect(phone).toHaveURL('/shop/stores');
+  await phone.goBack();
+  await expect.poll(() => seeAll.isVisible()).toBe(true);
+
+  await openTab(phone, 'Orders');
+  await expect(phone).toHaveURL('/shop/orders');
+  await phone.goBack();
+  await expect.poll(() => seeAll.isVisible()).toBe(true);
+});
+
+test('a return visit whose sign-in is gone opens the sign-in screen', async ({
+  market,
+  openAs,
+}) => {
+  const phone = await openAs(await market.customer());
+  await expect(phone).toHaveURL('/shop');
+  await phone.evaluate(() => localStorage.removeItem('session.token'));
+  await phone.goto('/');
+  await expect(phone).toHaveURL('/sign-in');
 });

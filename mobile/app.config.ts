@@ -41,7 +41,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: colors.brand },
   experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 160, backgroundColor: colors.brand },

@@ -9,8 +9,9 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { type ApiInput, send } from '@/lib/api';
+import type { ApiInput } from '@/lib/api';
 import { queryKeyOf, type ReadKey } from '@/lib/query/client';
+import { read } from '@/lib/query/read';
 
 import { useScreenFocused } from './use-screen-focused';
 
@@ -52,7 +53,7 @@ export function useApiQuery<Key extends ReadKey>(
   return useQuery<unknown>({
     ...useReadOptions(options),
     queryKey: queryKeyOf(key, input),
-    queryFn: ({ signal }) => send(key, { ...input, signal }),
+    queryFn: ({ signal }) => read(key, { ...input, signal }),
   }) as ApiQuery<RouteReply<Key>>;
 }
 
@@ -68,7 +69,7 @@ export function useApiList<Key extends ListKey>(
     queryFn: ({ pageParam, signal }) => {
       const query = { ...(input as { query?: object } | undefined)?.query, cursor: pageParam };
       const call = { ...input, query, signal };
-      return send(key, call) as Promise<Page<ItemOf<Key>>>;
+      return read(key, call) as Promise<Page<ItemOf<Key>>>;
     },
     getNextPageParam: (page: Page<ItemOf<Key>>) => page.nextCursor ?? undefined,
   });

@@ -124,3 +124,12 @@ export function areaOf({ role, user }: SavedSession): Area | null {
   if (!user) return role && '(entry)';
   return user.status === 'approved' ? ROLE_AREAS[user.role] : 'approval';
 }
+
+export const homeOf = (area: Area): `/${Exclude<Area, '(entry)'> | 'sign-in'}` =>
+  area === '(entry)' ? '/sign-in' : `/${area}`;
+
+/** Where the app was last open. Only `restoreSession` finds out whether that still holds. */
+export async function savedArea(): Promise<Area | null> {
+  const saved = await readJson<SavedSession>(STORAGE_KEY);
+  return saved && areaOf(saved);
+}

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
-import { FormField, FormSheet } from '@/components/kit';
+import { FormField, FormSheet } from '@/components/kit/forms';
 import { useApiAction } from '@/hooks/use-api-action';
 import { t } from '@/lib/text';
 

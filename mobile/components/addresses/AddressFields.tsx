@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ErrorNotice, FormField, View } from '@/components/kit';
+import { ErrorNotice, View } from '@/components/kit';
+import { FormField } from '@/components/kit/forms';
 import { PinMap } from '@/components/map';
 import type { AddressForm } from '@/hooks/use-address-form';
 import { t } from '@/lib/text';

@@ -1,7 +1,7 @@
 import type { Address } from '@marketplace/contract';
 import type { ReactElement } from 'react';
 
-import { FormField, FormSheet } from '@/components/kit';
+import { FormField, FormSheet } from '@/components/kit/forms';
 import { useAddressForm } from '@/hooks/use-address-form';
 import { useApiAction } from '@/hooks/use-api-action';
 import { t } from '@/lib/text';

@@ -5,15 +5,8 @@ import { userChanges } from '@marketplace/contract/schemas/accounts';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import {
-  Button,
-  ErrorNotice,
-  Field,
-  FormField,
-  Notice,
-  OfflineNotice,
-  QueryView,
-} from '@/components/kit';
+import { Button, ErrorNotice, Field, Notice, OfflineNotice, QueryView } from '@/components/kit';
+import { FormField } from '@/components/kit/forms';
 import type { CheckoutFlow } from '@/hooks/cart/use-checkout';
 import { useApiAction } from '@/hooks/use-api-action';
 import { useApiList } from '@/hooks/use-api-query';

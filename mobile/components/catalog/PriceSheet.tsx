@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Resolver, type ResolverResult, useForm } from 'react-hook-form';
 
-import { Button, FormField, Sheet, View } from '@/components/kit';
+import { Button, Sheet, View } from '@/components/kit';
+import { FormField } from '@/components/kit/forms';
 import { type Money, useMoney } from '@/hooks/use-money';
 import { t } from '@/lib/text';
 

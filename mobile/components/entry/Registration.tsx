@@ -6,13 +6,13 @@ import { AddressFields } from '@/components/addresses/AddressFields';
 import {
   Button,
   ErrorNotice,
-  FormField,
   Header,
   ScrollScreen,
   SectionTitle,
   useLeaveGuard,
   WizardProgress,
 } from '@/components/kit';
+import { FormField } from '@/components/kit/forms';
 import { CategoryField } from '@/components/store-profile/CategoryField';
 import { LogoPicker } from '@/components/store-profile/LogoPicker';
 import {

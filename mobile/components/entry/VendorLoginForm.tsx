@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { emailInput } from '@/components/account/email-input';
-import { Button, ErrorNotice, FormField, Text } from '@/components/kit';
+import { Button, ErrorNotice, Text } from '@/components/kit';
+import { FormField } from '@/components/kit/forms';
 import { useApiAction } from '@/hooks/use-api-action';
 import { completeSignIn } from '@/hooks/use-sign-in';
 import { t } from '@/lib/text';

@@ -1,6 +1,5 @@
-import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Image, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from './elements';
 import { BackButton, ScreenStatusBar, type Back } from './Header';

@@ -6,8 +6,6 @@ export { CountBadge } from './CountBadge';
 export { View } from './elements';
 export { EntryFrame } from './EntryFrame';
 export { Field, FieldError, FieldFrame, SearchPill } from './Field';
-export { FormField, FormSelect, FormSwitch } from './FormFields';
-export { FormSheet } from './FormSheet';
 export { Gradient } from './Gradient';
 export { goBack, GradientHeader, Header } from './Header';
 export { Icon, IconDisc, type IconName } from './Icon';

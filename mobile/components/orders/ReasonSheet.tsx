@@ -5,7 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { FilterChips, FormField, FormSheet } from '@/components/kit';
+import { FilterChips } from '@/components/kit';
+import { FormField, FormSheet } from '@/components/kit/forms';
 import { useOnline } from '@/hooks/use-online';
 import { t } from '@/lib/text';
 

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormField, FormSelect, FormSheet } from '@/components/kit';
+import { FormField, FormSelect, FormSheet } from '@/components/kit/forms';
 import { useApiAction } from '@/hooks/use-api-action';
 import { t } from '@/lib/text';
 

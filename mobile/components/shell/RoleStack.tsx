@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 
 import { colors } from '@/constants/tokens';
 import { useLiveSession } from '@/hooks/use-live-session';
@@ -25,6 +25,8 @@ function LiveSession(): null {
 export function RoleStack(): ReactNode {
   const area = useSession(areaOf);
   const signedIn = useSession((session) => session.user !== null);
+  // The socket and the account's requests wait for the first screen.
+  const drawn = useDeferredValue(true, false);
 
   useEffect(() => {
     if (!area) return;
@@ -42,7 +44,7 @@ export function RoleStack(): ReactNode {
           </Stack.Protected>
         ))}
       </Stack>
-      {signedIn && <LiveSession />}
+      {signedIn && drawn && <LiveSession />}
     </>
   );
 }

@@ -4,13 +4,15 @@ import '@/lib/fonts';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType } from 'react';
 import { InteractionManager } from 'react-native';
+
+import { homeOf, savedArea } from '@/stores/session';
 
 import { keepCompiledCode } from './keep-compiled-code.web';
 import { laterScreen } from './preload-screens.web';
 
-// With no deadline, a list adds rows only when the browser reports idle time, which may be never.
+// With no deadline, a FlatList grows only when the browser reports idle time, which may be never.
 InteractionManager.setDeadline(10);
 
 interface RouteModule {
@@ -30,9 +32,10 @@ function routeAt(file: string): RouteModule {
 
 const routes = Object.assign(routeAt, { keys: ctx.keys }) as typeof ctx;
 
-function App(): ReactElement {
-  return <ExpoRoot context={routes} />;
-}
-
-registerRootComponent(App);
+void savedArea().then((area) => {
+  // Spares drawing the index only to leave it.
+  if (area && location.pathname === '/') history.replaceState(null, '', homeOf(area));
+  const address = new URL(location.href);
+  registerRootComponent(() => <ExpoRoot context={routes} location={address} />);
+});
 keepCompiledCode();

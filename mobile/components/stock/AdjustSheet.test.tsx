@@ -47,6 +47,7 @@ test('a save that fails keeps what was typed, and goes again under the same key'
   const [first, second] = server.callsTo(ROUTE);
   expect(second).toEqual(first);
   expect(useOverlayStore.getState().toast).toMatchObject({ action: { label: 'Undo' } });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 });
 
 test('closing asks first once something is typed', async () => {

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 
 import { AddressFields } from '@/components/addresses/AddressFields';
 import { PhoneEntry } from '@/components/entry/PhoneEntry';
-import { FormField, FormSheet } from '@/components/kit';
+import { FormField, FormSheet } from '@/components/kit/forms';
 import { useAddressForm } from '@/hooks/use-address-form';
 import { useApiAction } from '@/hooks/use-api-action';
 import { t } from '@/lib/text';

@@ -7,9 +7,10 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { type ApiInput, send } from '@/lib/api';
+import type { ApiInput } from '@/lib/api';
 import { queryKeyOf } from '@/lib/query/client';
 import { PageWindow } from '@/lib/query/page-window';
+import { read } from '@/lib/query/read';
 
 import type { ItemOf } from '../use-api-query';
 import { useOnline } from '../use-online';
@@ -48,7 +49,7 @@ export function useLongList<Key extends LongKey>(
     queryFn: ({ pageParam, signal }): Page<ItemOf<Key>> | Promise<Page<ItemOf<Key>>> => {
       const cursor = pageParam ?? undefined;
       const call = { query: { ...query, cursor, limit: PAGE_SIZE }, signal };
-      return pages.reusable(cursor) ?? (send(key, call) as Promise<Page<ItemOf<Key>>>);
+      return pages.reusable(cursor) ?? (read(key, call) as Promise<Page<ItemOf<Key>>>);
     },
     getNextPageParam: (page: Page<ItemOf<Key>>) => page.nextCursor ?? undefined,
   });

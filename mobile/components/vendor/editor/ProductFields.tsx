@@ -2,7 +2,8 @@ import type { VendorProduct } from '@marketplace/contract';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { FormField, FormSelect, FormSwitch, Heading, View } from '@/components/kit';
+import { Heading, View } from '@/components/kit';
+import { FormField, FormSelect, FormSwitch } from '@/components/kit/forms';
 import { ScanButton } from '@/components/stock/scanner/ScanButton';
 import { useCategories } from '@/hooks/catalog/use-categories';
 import { useMoney } from '@/hooks/use-money';
