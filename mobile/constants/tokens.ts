@@ -5,3 +5,5 @@ export const colors = palette;
 export type ColorName = keyof typeof colors;
 
 export const headerGradient = [colors['header-start'], colors['header-end']] as const;
+
+export const TAB_BAR_HEIGHT = 58;

@@ -2,12 +2,12 @@ import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { TAB_BAR_HEIGHT } from '@/constants/tokens';
 import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { hideToast, useOverlayStore, type Toast } from '@/stores/overlays';
 import { Icon } from './Icon';
 import { useFooterReach } from './PinnedFooter';
 import { QuestionDialog } from './QuestionDialog';
-import { TAB_BAR_HEIGHT } from './tabs';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 

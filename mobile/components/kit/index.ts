@@ -21,7 +21,7 @@ export { Sheet } from './Sheet';
 export { StatePill } from './StatePill';
 export { EmptyState, LoadingState, QueryPlaceholder, QueryView } from './States';
 export { Stepper } from './Stepper';
-export { CountedTab, tabOptions, useTabBarOptions } from './tabs';
+export { CountedTab, tabBar, tabOptions, useTabBarOptions } from './tabs';
 export { Tappable } from './Tappable';
 export { Heading, Text } from './Text';
 export { CountTile, FigureTile } from './Tiles';

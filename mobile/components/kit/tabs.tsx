@@ -1,18 +1,19 @@
 import type {
   BottomTabBarButtonProps,
+  BottomTabBarProps,
   BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { PlatformPressable } from '@react-navigation/elements';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '@/constants/tokens';
+import { colors, TAB_BAR_HEIGHT } from '@/constants/tokens';
 import { fontFamily } from '@/lib/fonts';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
-
-export const TAB_BAR_HEIGHT = 58;
+import { TabBar, TabButton } from './TabBar';
 
 type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
+
+export const tabBar = (bar: BottomTabBarProps): ReactElement => <TabBar {...bar} />;
 
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const { bottom } = useSafeAreaInsets();
@@ -43,10 +44,10 @@ export function CountedTab({
 }: BottomTabBarButtonProps & { count: number }): ReactElement {
   const title = button['aria-label'];
   return (
-    <PlatformPressable {...button} aria-label={count > 0 ? `${title}, ${count}` : title}>
+    <TabButton {...button} aria-label={count > 0 ? `${title}, ${count}` : title}>
       {children}
       <CountBadge count={count} className="left-1/2 top-0.5 ml-0.5" />
-    </PlatformPressable>
+    </TabButton>
   );
 }
 
