@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/kit';
+import { Notice, View } from '@/components/kit';
 import { t } from '@/lib/text';
 import { useCartStore } from '@/stores/cart';
 
 import { ChangeList } from './ChangeList';
 
-export function CartNotices(): ReactElement {
+export function CartNotices(): ReactElement | null {
   const changes = useCartStore((cart) => cart.changes);
   const unsettled = useCartStore((cart) => cart.attempt !== null);
+  if (!unsettled && changes.length === 0) return null;
   return (
-    <>
+    <View className="gap-4 py-2">
       {unsettled && (
         <Notice
           tone="warning"
@@ -33,6 +34,6 @@ export function CartNotices(): ReactElement {
           <ChangeList changes={changes} />
         </Notice>
       )}
-    </>
+    </View>
   );
 }

@@ -78,7 +78,7 @@ export function CartStoreGroup({ vendorId, storeName }: CartStoreGroupProps): Re
   const lines = useCartStore(useShallow((cart) => linesFrom(cart.lines, vendorId)));
   const { format } = useMoney();
   return (
-    <Card className="gap-3 px-4 pb-4 pt-1">
+    <Card className="my-2 gap-3 px-4 pb-4 pt-1">
       <Tappable
         onPress={() => router.navigate(`/shop/store/${vendorId}`)}
         className="-mb-2 min-h-11 flex-row items-center gap-2"

@@ -6,7 +6,7 @@ import { CartHeader } from '@/components/cart/CartHeader';
 import { CartNotices } from '@/components/cart/CartNotices';
 import { CartStoreGroup } from '@/components/cart/CartStoreGroup';
 import { EmptyCart } from '@/components/cart/EmptyCart';
-import { ScrollScreen } from '@/components/kit';
+import { Screen, VirtualList } from '@/components/kit';
 import { useCartAvailability } from '@/hooks/cart/use-cart-availability';
 import { storesIn } from '@/lib/cart/lines';
 import { useCartStore } from '@/stores/cart';
@@ -16,17 +16,19 @@ export default function CartRoute(): ReactElement {
   const stores = useCartStore(useShallow((cart) => storesIn(cart.lines)));
   const refresh = useCartAvailability();
   return (
-    <ScrollScreen
-      background="canvas"
-      header={<CartHeader />}
-      footer={<CartFooter />}
-      onRefresh={refresh}
-    >
-      <CartNotices />
-      {stores.size === 0 && <EmptyCart />}
-      {[...stores].map(([vendorId, storeName]) => (
-        <CartStoreGroup key={vendorId} vendorId={vendorId} storeName={storeName} />
-      ))}
-    </ScrollScreen>
+    <Screen background="canvas" header={<CartHeader />} footer={<CartFooter />}>
+      <VirtualList
+        items={[...stores]}
+        keyOf={([vendorId]) => vendorId}
+        renderItem={([vendorId, name]) => <CartStoreGroup vendorId={vendorId} storeName={name} />}
+        header={<CartNotices />}
+        empty={<EmptyCart />}
+        firstRows={3}
+        paddingVertical={8}
+        paddingHorizontal={16}
+        background="canvas"
+        onRefresh={refresh}
+      />
+    </Screen>
   );
 }
