@@ -17,6 +17,11 @@ import { searchQuery } from './search-words';
 
 type Row = Product & { seq: number };
 
+/** As one JSON value, which the server reads in a fraction of the time that rows take. */
+interface Found {
+  products: Row[] | null;
+}
+
 const productKey = z.int();
 
 /** How far back in `seq` the first turn walks, and how many rows it may take from the index. */
@@ -25,10 +30,11 @@ const TURN_GROWTH = 8;
 const SAMPLED = 1 / 400;
 
 const columns = sql`
-  p.id, p.seq, vendor_id, category_id, name, description, p.price, compare_at, stock, photos, tags,
-  updated_at, store.*`;
+  p.id, p.seq, vendor_id as "vendorId", category_id as "categoryId", name, description, p.price,
+  compare_at as "compareAt", stock, photos, tags,
+  to_char(updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt", store.*`;
 const approvedStore = sql`lateral (
-  select store_name, is_open as store_open from vendors
+  select store_name as "storeName", is_open as "storeOpen" from vendors
   where id = p.vendor_id and status = 'approved' limit 1
 ) store`;
 
@@ -41,15 +47,16 @@ export async function findProduct(db: Db, id: string): Promise<Product> {
 }
 
 /** Candidates carry only their place in the table, which holds for the length of a statement. */
-function newestOf(candidates: RawBuilder<unknown>, search: Search): RawBuilder<Row> {
+function newestOf(candidates: RawBuilder<unknown>, search: Search): RawBuilder<Found> {
   return sql`
-    select ${columns} from (select ctid, seq from ${candidates}) found,
-      lateral (select * from products where ctid = found.ctid limit 1) p, ${approvedStore}
-    order by found.seq desc ${pageLimit(search.limit)}`;
+    select json_agg(product) as products from (
+      select ${columns} from (select ctid, seq from ${candidates}) found,
+        lateral (select * from products where ctid = found.ctid limit 1) p, ${approvedStore}
+      order by found.seq desc ${pageLimit(search.limit)}) product`;
 }
 
-const pageOf = (rows: Row[], { limit }: Search): Page<Product> =>
-  toPage(rows, limit, (row) => row.seq);
+const pageOf = ([found]: Found[], { limit }: Search): Page<Product> =>
+  toPage(found?.products ?? [], limit, (row) => row.seq);
 
 async function pageFrom(
   db: Db,
@@ -89,7 +96,7 @@ async function pageFromIndex(
     select ctid, seq from hits where complete ${inPriceRange(search)} ${afterCursor(search)}
     union all select ctid, seq from ${walk(search, span)} where not exists (table older)
     order by seq desc) p`;
-  const { rows } = await sql<Row & { complete: boolean }>`
+  const { rows } = await sql<Found & { complete: boolean }>`
     with older as materialized (
       select from ${shelf(search)} and seq <= ${walkEnd(search, span)} order by seq desc limit 1
     ), common as materialized (
@@ -98,10 +105,9 @@ async function pageFromIndex(
       select ctid, seq, price from ${inSearchIndex(search)}
         and exists (table older) and not exists (table common) limit ${found}
     )
-    select * from (select count(*) < ${found} and not exists (table common) as complete from hits) tally
-      left join lateral (${newestOf(sorted, search)}) page on true
-    order by seq desc`.execute(db);
-  return rows[0]?.complete ? pageOf(rows[0].id ? rows : [], search) : undefined;
+    select * from (select count(*) < ${found} and not exists (table common) as complete from hits) tally,
+      lateral (${newestOf(sorted, search)}) page`.execute(db);
+  return rows[0]?.complete ? pageOf(rows, search) : undefined;
 }
 
 export async function searchProducts(db: Db, query: ProductQuery): Promise<Page<Product>> {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import pg from 'pg';
+import { parse as parseArray } from 'postgres-array';
 
 /**
  * Each statement is written for an index, so it is planned once and not for each set of values.
@@ -46,8 +47,10 @@ function isoTime(text: string): string {
   return Number.isNaN(time.getTime()) ? text : time.toISOString();
 }
 
-const TEXT_ARRAY_OID: number = 1009;
 const PARSERS: [oid: number, arrayOid: number, parse: (text: string) => unknown][] = [
+  // pg comes with an older parser of arrays, which is several times slower.
+  [pg.types.builtins.TEXT, 1009, String],
+  [pg.types.builtins.UUID, 2951, String],
   [pg.types.builtins.TIMESTAMPTZ, 1185, isoTime],
   [pg.types.builtins.DATE, 1182, String],
   [pg.types.builtins.INT8, 1016, Number],
@@ -55,12 +58,9 @@ const PARSERS: [oid: number, arrayOid: number, parse: (text: string) => unknown]
 ];
 
 const types = new pg.TypeOverrides();
-const parseTextArray: (text: string) => (string | null)[] = pg.types.getTypeParser(TEXT_ARRAY_OID);
 for (const [oid, arrayOid, parse] of PARSERS) {
   types.setTypeParser(oid, parse);
-  types.setTypeParser(arrayOid, (text: string) =>
-    parseTextArray(text).map((item) => (item === null ? null : parse(item))),
-  );
+  types.setTypeParser(arrayOid, (text: string) => parseArray(text, parse));
 }
 
 /** A pg client that prepares statements, reads our column types and survives a lost link. */
