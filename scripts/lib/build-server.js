@@ -7,6 +7,9 @@ import { announce, root } from './shell.js';
 const output = 'dist/marketplace.js';
 export const serverProgram = join(root, output);
 
+/** Node would read their hundreds of small files at every start. */
+const BUNDLED = ['kysely', 'libphonenumber-js', 'uuid'];
+
 /** @returns {Promise<void>} */
 export function buildServer() {
   const inputs = ['server/src', 'contract/src', 'package-lock.json', 'scripts/lib/build-server.js'];
@@ -32,7 +35,9 @@ export function buildServer() {
       format: 'esm',
       platform: 'node',
       target: 'node20',
-      external: Object.keys(readJson('package.json').dependencies),
+      external: Object.keys(readJson('package.json').dependencies).filter(
+        (name) => !BUNDLED.includes(name),
+      ),
     });
     chmodSync(serverProgram, 0o755);
   });
