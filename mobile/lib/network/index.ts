@@ -8,18 +8,22 @@ const PROBE_EVERY_MS = 3000;
 
 let connected = true;
 let probing = false;
+let wasCutWhileProbing = false;
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 
 /** Asks the server whether it is there, and keeps asking until it is. */
 export async function probeServer(): Promise<void> {
   if (probing || !connected) return;
   probing = true;
+  wasCutWhileProbing = false;
   clearTimeout(nextProbe);
   const reached = await request('GET /health').then(
     () => true,
     (error: unknown) => error instanceof ApiError && error.refused,
   );
   probing = false;
+  // A call that was lost with one connection says nothing about the next.
+  if (wasCutWhileProbing) return probeServer();
   onlineManager.setOnline(connected && reached);
   if (!reached) nextProbe = setTimeout(probeServer, PROBE_EVERY_MS);
 }
@@ -29,6 +33,7 @@ export function watchNetwork(): void {
   onlineManager.setEventListener((setOnline) =>
     watchConnection((isConnected) => {
       connected = isConnected;
+      if (!isConnected) wasCutWhileProbing = true;
       setOnline(isConnected);
     }),
   );

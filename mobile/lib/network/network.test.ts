@@ -41,3 +41,15 @@ test('an unreachable server does, until it answers again', async () => {
   await jest.advanceTimersByTimeAsync(3000);
   expect(isOnline()).toBe(true);
 });
+
+test('a check that was lost with the connection does not count against the next one', async () => {
+  const lostLater = () => new Promise((resolve) => setTimeout(resolve, 5000)).then(unreachable);
+  const server = fakeServer({ 'GET /me': unreachable, 'GET /health': lostLater });
+  await failOneCall();
+  report(false);
+  server.handlers['GET /health'] = healthy;
+  report(true);
+
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(isOnline()).toBe(true);
+});

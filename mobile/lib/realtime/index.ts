@@ -11,7 +11,7 @@ import type { Socket } from 'socket.io-client';
 
 import { serverAddress } from '../api';
 import { createListeners } from '../listeners';
-import { onOnlineChange, probeServer } from '../network';
+import { isOnline, onOnlineChange, probeServer } from '../network';
 import { refresh, refreshEverything } from '../query/refresh';
 import { readToken } from '../storage/token';
 import { loadSocketClient } from './socket-client';
@@ -88,7 +88,7 @@ function relayEvents(connection: Connection): void {
   connection.on('importing', importProgress.tell);
 }
 
-/** Keeps a connection open for the signed-in user until the result is called. */
+/** Keeps a connection open for the signed-in user while online, until the result is called. */
 export function connectRealtime(): () => void {
   let closed = false;
   let wait = FIRST_RETRY_MS;
@@ -102,7 +102,7 @@ export function connectRealtime(): () => void {
   }
 
   function onLost(): void {
-    if (closed) return;
+    if (closed || !isOnline()) return;
     if (socket?.active) return void probeServer();
     // The server turned us away, and Socket.IO does not come back from that by itself.
     refresh('account');
@@ -111,7 +111,7 @@ export function connectRealtime(): () => void {
 
   async function open(): Promise<void> {
     const [{ io }, token] = await Promise.all([loadSocketClient(), readToken()]);
-    if (closed || socket) return;
+    if (closed || socket || !isOnline()) return;
     socket = io(serverAddress(), { transports: ['websocket'], auth: { token }, forceNew: true });
     socket.on('connect', () => (wait = FIRST_RETRY_MS));
     socket.on('disconnect', onLost);
@@ -120,14 +120,15 @@ export function connectRealtime(): () => void {
   }
 
   function connect(): void {
+    if (!isOnline()) return;
     if (socket) socket.connect();
     else open().catch(retryLater);
   }
 
   connect();
-  const stopWatching = onOnlineChange((online) => {
-    if (online) connect();
-  });
+  // A lost network leaves a connection, or a try at one, hanging. Socket.IO would wait for that
+  // to time out, 20 seconds or more, before it used the network that came back.
+  const stopWatching = onOnlineChange((online) => (online ? connect() : socket?.disconnect()));
 
   return () => {
     closed = true;

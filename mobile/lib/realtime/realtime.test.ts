@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { onlineManager, QueryObserver } from '@tanstack/react-query';
 import { EventEmitter } from 'node:events';
 
 import { fakeServer } from '@/testing/fake-server';
@@ -19,8 +19,8 @@ function connect() {
   server.emit('connect');
 }
 
-function drop({ byServer = false } = {}) {
-  Object.assign(mockSocket, { connected: false, active: !byServer });
+function drop({ forGood = false } = {}) {
+  Object.assign(mockSocket, { connected: false, active: !forGood });
   server.emit('disconnect');
 }
 
@@ -43,7 +43,7 @@ beforeEach(async () => {
     on: server.on.bind(server),
     emit: jest.fn(),
     connect: jest.fn(),
-    disconnect: jest.fn(),
+    disconnect: jest.fn(() => drop({ forGood: true })),
   };
   close = connectRealtime();
   await settle();
@@ -52,6 +52,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   close();
+  onlineManager.setOnline(true);
   await settle(1000);
   queryClient.clear();
 });
@@ -117,14 +118,31 @@ test('a change during a first load is not missed', async () => {
 
 test('when the server closes the socket, the account is checked and it connects again', async () => {
   const me = await show('GET /me');
-  drop({ byServer: true });
+  drop({ forGood: true });
   await settle(1000);
   expect(me).toHaveBeenCalledTimes(1);
   expect(mockSocket.connect).toHaveBeenCalledTimes(1);
 });
 
+test('offline it is closed and makes no tries, and back online it connects at once', async () => {
+  onlineManager.setOnline(false);
+  await settle(60_000);
+  expect(mockSocket.disconnect).toHaveBeenCalledTimes(1);
+  expect(mockSocket.connect).not.toHaveBeenCalled();
+
+  onlineManager.setOnline(true);
+  expect(mockSocket.connect).toHaveBeenCalledTimes(1);
+});
+
+test('a try that falls due while offline waits for the network', async () => {
+  drop({ forGood: true });
+  onlineManager.setOnline(false);
+  await settle(60_000);
+  expect(mockSocket.connect).not.toHaveBeenCalled();
+});
+
 test('after signing out it stays closed', async () => {
-  drop({ byServer: true });
+  drop({ forGood: true });
   close();
   await settle(60_000);
   expect(mockSocket.connect).not.toHaveBeenCalled();
