@@ -39,6 +39,18 @@
     min-height: 0;
   }
 
+  .scene {
+    position: absolute;
+    inset: 0;
+    background: theme('colors.surface');
+    contain: strict;
+  }
+
+  .scene[aria-hidden='true'] {
+    visibility: hidden;
+    content-visibility: hidden;
+  }
+
   .scroller {
     flex: 1 1 auto;
     overflow: hidden auto;
@@ -118,10 +130,4 @@ body {
 input::placeholder,
 textarea::placeholder {
   color: theme('colors.ink-soft');
-}
-
-/* The tab navigator only stacks the other tabs behind, where each frame would still paint them. */
-[style*='z-index: -1'] > [aria-hidden='true'] {
-  visibility: hidden;
-  content-visibility: hidden;
 }

@@ -1,8 +1,9 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+
+import { ScreenStack } from '@/components/kit';
 
 export const unstable_settings = { anchor: 'sign-in' };
 
 export default function EntryLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <ScreenStack />;
 }

@@ -1,44 +1,20 @@
 // In a browser the navigator's own bar slides in by script, and draws each icon twice.
-import type { BottomTabBarButtonProps, BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useLinkBuilder } from '@react-navigation/native';
-import { Fragment, type MouseEvent, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { TAB_BAR_HEIGHT } from '@/constants/tokens';
 import { View } from './elements';
+import type { TabsLayout } from './navigator-layouts';
 import { Text } from './Text';
 
-export function TabButton(tab: BottomTabBarButtonProps): ReactElement {
-  const open = (click: MouseEvent<HTMLAnchorElement>): void => {
-    // These ask the browser for a new tab or window.
-    if (click.metaKey || click.ctrlKey || click.shiftKey) return;
-    click.preventDefault();
-    tab.onPress?.(click);
-  };
-  return (
-    <a
-      role="tab"
-      href={tab.href}
-      aria-label={tab['aria-label']}
-      aria-selected={tab['aria-selected']}
-      className="view relative flex-1 items-center pt-[7px] no-underline"
-      onClick={open}
-    >
-      {tab.children}
-    </a>
-  );
-}
+type TabBarProps = Parameters<NonNullable<TabsLayout>>[0];
 
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+export function TabBar({ state, descriptors, navigation }: TabBarProps): ReactElement {
   const { buildHref } = useLinkBuilder();
   return (
     <View
       role="tablist"
       className="flex-row border-t border-line bg-surface"
-      style={{ height: TAB_BAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom }}
+      style={{ height: TAB_BAR_HEIGHT }}
     >
       {state.routes.map(({ key, name, params }, index) => {
         const { title, tabBarButton, tabBarIcon } = descriptors[key]?.options ?? {};

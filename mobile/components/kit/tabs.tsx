@@ -1,6 +1,5 @@
 import type {
   BottomTabBarButtonProps,
-  BottomTabBarProps,
   BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
@@ -9,11 +8,9 @@ import { colors, TAB_BAR_HEIGHT } from '@/constants/tokens';
 import { fontFamily } from '@/lib/fonts';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
-import { TabBar, TabButton } from './TabBar';
+import { TabButton } from './TabButton';
 
 type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
-
-export const tabBar = (bar: BottomTabBarProps): ReactElement => <TabBar {...bar} />;
 
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const { bottom } = useSafeAreaInsets();

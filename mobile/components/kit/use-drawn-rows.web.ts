@@ -1,6 +1,4 @@
 import {
-  observeElementOffset,
-  observeElementRect,
   type Range,
   useVirtualizer,
   type VirtualItem,
@@ -14,28 +12,11 @@ type Options = VirtualizerOptions<HTMLDivElement, HTMLDivElement>;
 /** Roughly a phone's list, until it is measured. Asking the window would force a layout. */
 const USUAL_BOX = { width: 390, height: 640 };
 
-// A screen that lies under another measures 0, and must keep its rows and its place.
-const observeBox: Options['observeElementRect'] = (list, report) =>
-  observeElementRect(list, (box) => {
-    if (box.width === 0) return;
-    report(box);
-    // The browser restores a returning list's place without saying so.
-    const { scrollElement, scrollOffset } = list;
-    if (scrollElement?.scrollTop !== scrollOffset)
-      scrollElement?.dispatchEvent(new Event('scroll'));
-  });
-
-const observePlace: Options['observeElementOffset'] = (list, report) =>
-  observeElementOffset(list, (offset, scrolling) => {
-    const hidden = offset === 0 && list.scrollElement?.clientWidth === 0;
-    report(hidden ? (list.scrollOffset ?? 0) : offset, scrolling);
-  });
-
-const measureRow: Options['measureElement'] = (row, entry, list) => {
-  const box = entry?.borderBoxSize[0];
-  if (box?.inlineSize) return box.blockSize;
-  return list.measurementsCache[list.indexFromElement(row)]?.size ?? 0;
-};
+/** Waits for the browser to report a new row's size. */
+const measureRow: Options['measureElement'] = (row, entry, list) =>
+  entry?.borderBoxSize[0]?.blockSize ??
+  list.measurementsCache[list.indexFromElement(row)]?.size ??
+  0;
 
 /** Any change has the whole list painted again, so rows come and go together, this many at once. */
 const STEP = 3;
@@ -71,8 +52,6 @@ export function useDrawnRows(
     getItemKey: useCallback((index: number) => keys[index] ?? index, [keys]),
     getScrollElement: () => scroller.current,
     initialRect: USUAL_BOX,
-    observeElementRect: observeBox,
-    observeElementOffset: observePlace,
     estimateSize: () => Math.ceil(USUAL_BOX.height / screenful),
     measureElement: measureRow,
     overscan: useDeferredValue(screenful, 0),

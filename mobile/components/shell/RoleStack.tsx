@@ -1,14 +1,12 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useDeferredValue, useEffect } from 'react';
 
-import { colors } from '@/constants/tokens';
+import { ScreenStack } from '@/components/kit';
 import { useLiveSession } from '@/hooks/use-live-session';
 import { useNotices } from '@/hooks/use-notices';
 import { areaOf, useSession } from '@/stores/session';
 
 import { preloadScreens } from './preload-screens';
-
-const screenOptions = { headerShown: false, contentStyle: { backgroundColor: colors.surface } };
 
 /** Lets the first screen load and paint first. */
 const PRELOAD_DELAY_MS = 1500;
@@ -36,14 +34,14 @@ export function RoleStack(): ReactNode {
 
   return (
     <>
-      <Stack screenOptions={screenOptions}>
+      <ScreenStack>
         <Stack.Screen name="index" />
         {GUARDED.map((name) => (
           <Stack.Protected key={name} guard={name === area}>
             <Stack.Screen name={name} />
           </Stack.Protected>
         ))}
-      </Stack>
+      </ScreenStack>
       {signedIn && drawn && <LiveSession />}
     </>
   );

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { tabBar, tabOptions, useTabBarOptions } from '@/components/kit';
+import { tabOptions, tabsLayout, useTabBarOptions } from '@/components/kit';
 import { useActiveJobs, useAssignedJobs } from '@/hooks/partner/use-jobs';
 import { t } from '@/lib/text';
 
@@ -9,7 +9,7 @@ export default function DeliverTabs(): ReactElement {
   const assigned = useAssignedJobs().items.length;
   const active = useActiveJobs().items.length;
   return (
-    <Tabs tabBar={tabBar} screenOptions={useTabBarOptions()}>
+    <Tabs layout={tabsLayout} screenOptions={useTabBarOptions()}>
       <Tabs.Screen
         name="index"
         options={tabOptions(t('partner.tabs.jobs'), 'briefcase', assigned)}

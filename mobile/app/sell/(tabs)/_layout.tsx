@@ -1,14 +1,14 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { tabBar, tabOptions, useTabBarOptions } from '@/components/kit';
+import { tabOptions, tabsLayout, useTabBarOptions } from '@/components/kit';
 import { useApiQuery } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';
 
 export default function SellTabs(): ReactElement {
   const pending = useApiQuery('GET /vendor/dashboard').data?.pendingOrders;
   return (
-    <Tabs tabBar={tabBar} screenOptions={useTabBarOptions()}>
+    <Tabs layout={tabsLayout} screenOptions={useTabBarOptions()}>
       <Tabs.Screen name="index" options={tabOptions(t('dashboard.tabs.dashboard'), 'grid')} />
       <Tabs.Screen name="products" options={tabOptions(t('dashboard.tabs.products'), 'cube')} />
       <Tabs.Screen

@@ -2,7 +2,7 @@ import type { BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { CountedTab, tabBar, tabOptions, useTabBarOptions } from '@/components/kit';
+import { CountedTab, tabOptions, tabsLayout, useTabBarOptions } from '@/components/kit';
 import { unitCount } from '@/lib/cart/lines';
 import { t } from '@/lib/text';
 import { useCartStore } from '@/stores/cart';
@@ -15,7 +15,7 @@ function CartTab(button: BottomTabBarButtonProps): ReactElement {
 
 export default function ShopTabs(): ReactElement {
   return (
-    <Tabs tabBar={tabBar} screenOptions={useTabBarOptions()}>
+    <Tabs layout={tabsLayout} screenOptions={useTabBarOptions()}>
       <Tabs.Screen name="index" options={tabOptions(t('catalog.tabs.home'), 'home')} />
       <Tabs.Screen name="search" options={tabOptions(t('catalog.tabs.search'), 'search')} />
       <Tabs.Screen

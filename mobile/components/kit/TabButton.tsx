@@ -1,2 +1,1 @@
-export { BottomTabBar as TabBar } from '@react-navigation/bottom-tabs';
 export { PlatformPressable as TabButton } from '@react-navigation/elements';
