@@ -10,6 +10,7 @@ module.exports = function babelConfig(api) {
           unstable_transformImportMeta: true,
           // A component that the compiler skipped in silence would draw all of its children anew.
           'react-compiler': { panicThreshold: 'all_errors' },
+          web: { lazyImports: () => true },
         },
       ],
       'nativewind/babel',

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, View as MeasuredView } from 'react-native';
 
-import { Chip, SideScroll } from '@/components/kit';
+import { Chip, SideScroll, View } from '@/components/kit';
 import { useCategories } from '@/hooks/catalog/use-categories';
 
 /** How much of the row stays in view before the current chip. */
@@ -23,17 +23,24 @@ export function CategoryChips({ currentId, onChoose }: CategoryChipsProps): Reac
   return (
     <View className="min-h-11">
       <SideScroll ref={row}>
-        {categories.map(({ id, name }) => (
-          <View key={id} onLayout={id === currentId ? reveal : undefined}>
+        {categories.map(({ id, name }) => {
+          const chip = (
             <Chip
+              key={id}
               onDark
               role={currentId ? 'radio' : 'button'}
               label={name}
               selected={id === currentId}
               onPress={() => onChoose(id)}
             />
-          </View>
-        ))}
+          );
+          if (!currentId) return chip;
+          return (
+            <MeasuredView key={id} onLayout={id === currentId ? reveal : undefined}>
+              {chip}
+            </MeasuredView>
+          );
+        })}
       </SideScroll>
     </View>
   );

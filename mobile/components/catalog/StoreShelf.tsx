@@ -1,7 +1,7 @@
 import type { Store } from '@marketplace/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { type ReactElement, useDeferredValue } from 'react';
+import { type NativeScrollEvent, ScrollView } from 'react-native';
 
 import {
   Button,
@@ -18,6 +18,9 @@ import type { ApiList } from '@/hooks/use-api-query';
 import { t } from '@/lib/text';
 
 import { StoreLogo, StoreStanding } from './StoreParts';
+
+/** These fill a phone's width, and the rest follow once they are drawn. */
+const FIRST_TILES = 3;
 
 function StoreTile({ store }: { store: Store }): ReactElement {
   return (
@@ -40,8 +43,29 @@ function StoreTile({ store }: { store: Store }): ReactElement {
   );
 }
 
-export function StoreShelf({ stores }: { stores: ApiList<Store> }): ReactElement {
+const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean =>
+  contentSize.width - contentOffset.x < 3 * layoutMeasurement.width;
+
+function StoreTiles({ stores }: { stores: ApiList<Store> }): ReactElement {
   const askForMore = useNextPage(stores);
+  const drawn = useDeferredValue(Infinity, FIRST_TILES);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && askForMore()}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: 12 }}
+    >
+      {stores.items.slice(0, drawn).map((store) => (
+        <StoreTile key={store.id} store={store} />
+      ))}
+      {stores.items.length === 0 && <Text>{t('catalog.noStores')}</Text>}
+    </ScrollView>
+  );
+}
+
+export function StoreShelf({ stores }: { stores: ApiList<Store> }): ReactElement {
   const seeAll = (
     <Button
       variant="link"
@@ -56,21 +80,7 @@ export function StoreShelf({ stores }: { stores: ApiList<Store> }): ReactElement
       <View className="pl-3">
         <SectionTitle title={t('catalog.stores')} action={seeAll} />
       </View>
-      <QueryView query={stores}>
-        {() => (
-          <FlatList
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            data={stores.items}
-            keyExtractor={(store) => store.id}
-            renderItem={({ item }) => <StoreTile store={item} />}
-            initialNumToRender={4}
-            onEndReached={askForMore}
-            ListEmptyComponent={<Text>{t('catalog.noStores')}</Text>}
-            contentContainerStyle={{ gap: 8, paddingHorizontal: 12 }}
-          />
-        )}
-      </QueryView>
+      <QueryView query={stores}>{() => <StoreTiles stores={stores} />}</QueryView>
     </View>
   );
 }

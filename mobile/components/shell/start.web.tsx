@@ -5,15 +5,11 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
 import type { ComponentType } from 'react';
-import { InteractionManager } from 'react-native';
 
 import { homeOf, savedArea } from '@/stores/session';
 
 import { keepCompiledCode } from './keep-compiled-code.web';
 import { laterScreen } from './preload-screens.web';
-
-// With no deadline, a FlatList grows only when the browser reports idle time, which may be never.
-InteractionManager.setDeadline(10);
 
 interface RouteModule {
   default?: ComponentType;
