@@ -87,3 +87,48 @@ test('saved rows are refreshed on a slow link, though the end is reached first',
   await expectRow(phone, 'Item 00050', [15, 0, 15]);
   await expectRow(phone, 'Item 00051', [15, 0, 15]);
 });
+
+for (const [role, path] of [
+  ['vendor', '/sell/stock'],
+  ['customer', '/shop/search'],
+]) {
+  test(`a new search on ${path} shows its first rows, however far the list was scrolled`, async ({
+    market,
+    openAs,
+  }) => {
+    const vendor = await storeOf(market, 80);
+    const word = `lot${vendor.id.slice(-8)}`;
+    await market.sql(`UPDATE products
+      SET name = name || ' ${word}', name_key = name_key || ' ${word}', words = 'item ${word}'
+      WHERE vendor_id = '${vendor.id}'`);
+    const phone = await openAs(role === 'vendor' ? vendor : await market.customer(), path);
+    const search = async (q) => {
+      const answer = phone.waitForResponse(
+        (reply) => new URL(reply.url()).searchParams.get('q') === q,
+      );
+      await phone.getByRole('searchbox').fill(q);
+      const { items } = await (await answer).json();
+      return items.map(({ name }) => shown(phone, name));
+    };
+    await scrollTo((await search(word))[18], 300);
+
+    const [first] = await search(`${word} item`);
+
+    await expect(first).toBeInViewport();
+  });
+}
+
+test("Home's shelf goes on past its first page of stores", async ({ market, openAs }) => {
+  await Promise.all(Array.from({ length: 21 }, () => market.vendor()));
+  const customer = await market.customer();
+  const { nextCursor } = await customer.call('GET /stores');
+  const [later] = (await customer.call('GET /stores', { query: { cursor: nextCursor } })).items;
+  const phone = await openAs(customer, '/shop');
+
+  await phone.getByRole('button', { name: 'Open' }).first().hover();
+  await expect(async () => {
+    await phone.mouse.wheel(300, 0);
+    const tile = phone.getByRole('button', { name: new RegExp(`^${later.storeName}`) });
+    await expect(tile).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});

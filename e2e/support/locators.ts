@@ -21,10 +21,14 @@ export const openTab = (page: Page, name: string): Promise<void> =>
 
 /** Turns the wheel over a list by `step` pixels at a time, until the row is on screen. */
 export async function scrollTo(row: Locator, step: number): Promise<void> {
-  const { mouse } = row.page();
-  await mouse.move(150, 500);
+  const page = row.page();
+  await page.mouse.move(150, 500);
   await expect(async () => {
-    await mouse.wheel(0, step);
+    await page.mouse.wheel(0, step);
+    // On a slow machine the wheel would otherwise pass the row before it is drawn.
+    await page.evaluate(async () => {
+      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    });
     await expect(row).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
 }

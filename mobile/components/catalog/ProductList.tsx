@@ -35,6 +35,7 @@ export function ProductList({
   return (
     <PagedList
       query={products}
+      search={JSON.stringify(filter)}
       keyOf={(product) => product.id}
       renderItem={(product) => <ProductTile product={product} showStore={showStore} />}
       header={children}

@@ -41,6 +41,7 @@ export function StoreFinder({ onChoose }: { onChoose: (store: Store) => void }):
       />
       <PagedList
         query={stores}
+        search={q}
         keyOf={(store) => store.id}
         renderItem={(store) => <StoreRow store={store} onPress={() => onChoose(store)} />}
         empty={{

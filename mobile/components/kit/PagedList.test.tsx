@@ -17,10 +17,11 @@ const reachEnd = () => act(() => screen.UNSAFE_getByType(FlatList).props.onEndRe
 let stock;
 let firstPage;
 
-function Products() {
+function Products({ q }) {
   return (
     <PagedList
-      query={useApiList('GET /vendor/products')}
+      query={useApiList('GET /vendor/products', { query: { q } }, { keepPrevious: true })}
+      search={q}
       keyOf={(row) => row}
       renderItem={(row) => <Text>{row}</Text>}
       empty={{ icon: 'search', title: 'None' }}
@@ -39,11 +40,8 @@ beforeEach(async () => {
       return page;
     },
   });
-  render(
-    <QueryClientProvider client={queryClient}>
-      <Products />
-    </QueryClientProvider>,
-  );
+  const wrapper = (props) => <QueryClientProvider client={queryClient} {...props} />;
+  render(<Products />, { wrapper });
   await wait(2 * REPLY_MS);
 });
 
@@ -86,4 +84,21 @@ test('rows whose refresh failed keep saying so at the end of the list, until a r
   await settle();
   expect(rows()).toEqual(['Tea 7', 'Jam 7']);
   expect(screen.queryByText('It broke')).toBeNull();
+});
+
+test('a list goes to its top when a new search is answered, and not for a refresh', async () => {
+  const scrolled = jest.spyOn(screen.UNSAFE_getByType(FlatList).instance, 'scrollToOffset');
+  stock = 7;
+  refresh('stock');
+  await settle();
+
+  stock = 3;
+  screen.rerender(<Products q="tea" />);
+  await wait(REPLY_MS / 2);
+  expect(rows()).toEqual(['Tea 7']);
+  expect(scrolled).not.toHaveBeenCalled();
+
+  await settle();
+  expect(rows()).toEqual(['Tea 3']);
+  expect(scrolled.mock.calls).toEqual([[{ offset: 0, animated: false }]]);
 });

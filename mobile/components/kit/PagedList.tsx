@@ -1,10 +1,11 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { t } from '@/lib/text';
 import { View } from './elements';
 import type { VirtualListProps } from './list-props';
 import { ErrorNotice, Notice } from './Notice';
 import { EmptyState, LoadingState, QueryPlaceholder, type EmptyStateProps } from './States';
+import { SwapWhenDrawn } from './SwapWhenDrawn';
 import { useNextPage } from './use-next-page';
 import { VirtualList } from './VirtualList';
 
@@ -12,7 +13,7 @@ type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
 
 interface PagedListProps<Item> extends Pick<
   VirtualListProps<Item>,
-  'renderItem' | 'keyOf' | 'columns' | 'background' | 'onRowsInView'
+  'renderItem' | 'keyOf' | 'search' | 'columns' | 'background' | 'onRowsInView'
 > {
   query: PagedQuery<Item>;
   empty: EmptyStateProps;
@@ -43,6 +44,7 @@ function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactEleme
 
 export function PagedList<Item>({
   query,
+  search,
   renderItem,
   keyOf,
   empty,
@@ -56,15 +58,18 @@ export function PagedList<Item>({
   onRowsInView,
 }: PagedListProps<Item>): ReactElement {
   const { data } = query;
+  const [answered, setAnswered] = useState(search);
+  if (answered !== search && !query.isPlaceholderData) setAnswered(search);
   const askForMore = useNextPage(query);
   const items = data?.pages.flatMap((page) => page.items) ?? [];
   const stale = data !== undefined && (query.isPaused || query.isRefetchError);
   const sides = { paddingLeft: gap / 2, paddingRight: gap / 2 };
   const cell = { ...sides, width: `${100 / columns}%`, marginBottom: gap } as const;
 
-  return (
+  const list = (
     <VirtualList
       items={items}
+      search={answered}
       keyOf={keyOf}
       renderItem={(item, index) => <View style={cell}>{renderItem(item, index)}</View>}
       header={
@@ -91,4 +96,5 @@ export function PagedList<Item>({
       onRowsInView={onRowsInView}
     />
   );
+  return <SwapWhenDrawn>{list}</SwapWhenDrawn>;
 }

@@ -1,7 +1,8 @@
-import { createContext, memo, use, type ReactElement } from 'react';
+import { createContext, memo, use, useRef, type ReactElement } from 'react';
 import { type CellRendererProps, FlatList, View, type ViewToken } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { SCREENFULS_TO_END, type VirtualListProps } from './list-props';
+import { useOnChange } from './use-on-change';
 import { usePullToRefresh } from './use-pull-to-refresh';
 import { useSteadyHandler } from './use-steady-handler';
 
@@ -33,6 +34,8 @@ const SteadyCell = memo(Cell, (old, next) => old.item === next.item && old.index
 export function VirtualList<Item>(list: VirtualListProps<Item>): ReactElement {
   const { background, paddingVertical, paddingHorizontal } = list;
   const refreshControl = usePullToRefresh(list.onRefresh);
+  const scroller = useRef<FlatList<Item>>(null);
+  useOnChange(list.search, () => scroller.current?.scrollToOffset({ offset: 0, animated: false }));
   // FlatList keeps the handler that it was first given.
   const reportRows = useSteadyHandler(({ viewableItems }: { viewableItems: ViewToken[] }) => {
     const rows = viewableItems.flatMap(({ index }) => index ?? []);
@@ -41,6 +44,7 @@ export function VirtualList<Item>(list: VirtualListProps<Item>): ReactElement {
   return (
     <RenderContext value={list.renderItem}>
       <FlatList
+        ref={scroller}
         data={list.items}
         keyExtractor={list.keyOf}
         numColumns={list.columns}

@@ -2,6 +2,7 @@
 import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { SCREENFULS_TO_END, type VirtualListProps } from './list-props';
 import { useDrawnRows } from './use-drawn-rows.web';
+import { useOnChange } from './use-on-change';
 import { useSteadyHandler } from './use-steady-handler';
 
 type CellProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & { item: Item; index: number };
@@ -17,6 +18,7 @@ export function VirtualList<Item>({
   items,
   keyOf,
   renderItem,
+  search,
   header,
   empty,
   footer,
@@ -36,6 +38,7 @@ export function VirtualList<Item>({
     keys,
     firstRows + 1,
   );
+  useOnChange(search, () => scroller.current?.scrollTo(0, 0));
 
   const first = Math.max(0, firstInView - 1) * columns;
   const last = Math.min(lastInView * columns, items.length) - 1;
@@ -48,7 +51,7 @@ export function VirtualList<Item>({
   const reportEnd = useSteadyHandler(onNearEnd);
   useEffect(() => {
     if (nearEnd) reportEnd();
-  }, [nearEnd, items.length, reportEnd]);
+  }, [nearEnd, items.length, search, reportEnd]);
 
   const cellsFrom = (start: number): ReactElement[] =>
     items

@@ -23,6 +23,7 @@ export { Sheet } from './Sheet';
 export { StatePill } from './StatePill';
 export { EmptyState, LoadingState, QueryPlaceholder, QueryView } from './States';
 export { Stepper } from './Stepper';
+export { SwapWhenDrawn } from './SwapWhenDrawn';
 export { CountedTab, tabOptions, useTabBarOptions } from './tabs';
 export { Tappable } from './Tappable';
 export { Heading, Text } from './Text';

@@ -7,6 +7,8 @@ export interface VirtualListProps<Item> {
   keyOf: (item: Item) => string;
   /** An item draws its own separator, since it is not drawn again when its neighbours change. */
   renderItem: (item: Item, index: number) => ReactElement;
+  /** What was searched for. The rows of a new search show from the top. */
+  search?: string;
   header?: ReactElement | null;
   /** Takes the place of the items while there are none. */
   empty?: ReactElement;

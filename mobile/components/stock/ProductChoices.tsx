@@ -19,6 +19,7 @@ export function ProductChoices({ q, onPick }: ProductChoicesProps): ReactElement
   return (
     <PagedList
       query={list}
+      search={q}
       gap={0}
       keyOf={(product) => product.id}
       empty={{ icon: 'search', title: t('products.none') }}

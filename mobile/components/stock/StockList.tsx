@@ -29,8 +29,8 @@ export function StockList({ q, level, header, onOpen }: StockListProps): ReactEl
   const list = useLongList('stock', 'GET /vendor/products', { q, level });
   return (
     <PagedList
-      key={q}
       query={list}
+      search={q}
       onRowsInView={list.showRows}
       gap={0}
       background="surface"

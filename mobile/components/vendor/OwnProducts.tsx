@@ -73,8 +73,8 @@ export function OwnProducts(): ReactElement {
   return (
     <Screen header={header} background="seller-ground">
       <PagedList
-        key={`${filter} ${search.q}`}
         query={list}
+        search={`${filter} ${search.q}`}
         onRowsInView={list.showRows}
         columns={2}
         keyOf={(product) => product.id}

@@ -7,6 +7,7 @@ import {
   Notice,
   Screen,
   SegmentedControl,
+  SwapWhenDrawn,
   Text,
   View,
 } from '@/components/kit';
@@ -89,24 +90,26 @@ export function Counting(): ReactElement {
           <CountRow product={lastScanned} />
         </View>
       )}
-      <DraftList
-        key={search.q}
-        items={shown}
-        keyOf={([id]) => id}
-        renderItem={(item, index) => (
-          <>
-            {index > 0 && <Hairline />}
-            <CountRow product={item} />
-          </>
-        )}
-        header={search.q ? null : aboveRows}
-        empty={
-          <EmptyState
-            icon="clipboard-outline"
-            title={t(`stock.count.emptyViews.${search.q ? 'all' : view}`)}
-          />
-        }
-      />
+      <SwapWhenDrawn>
+        <DraftList
+          items={shown}
+          search={search.q}
+          keyOf={([id]) => id}
+          renderItem={(item, index) => (
+            <>
+              {index > 0 && <Hairline />}
+              <CountRow product={item} />
+            </>
+          )}
+          header={search.q ? null : aboveRows}
+          empty={
+            <EmptyState
+              icon="clipboard-outline"
+              title={t(`stock.count.emptyViews.${search.q ? 'all' : view}`)}
+            />
+          }
+        />
+      </SwapWhenDrawn>
     </Screen>
   );
 }
