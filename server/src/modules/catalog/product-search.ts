@@ -2,6 +2,7 @@ import type { Page, Product, ProductQuery } from '@marketplace/contract';
 import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../../platform/database';
+import { timeAsText } from '../../platform/database/fragments';
 import { notFound } from '../../platform/errors';
 import { pageLimit, readCursor, toPage } from '../../platform/paging';
 import {
@@ -32,7 +33,7 @@ const SAMPLED = 1 / 400;
 const columns = sql`
   p.id, p.seq, vendor_id as "vendorId", category_id as "categoryId", name, description, p.price,
   compare_at as "compareAt", stock, photos, tags,
-  to_char(updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt", store.*`;
+  ${timeAsText('updated_at')} as "updatedAt", store.*`;
 const approvedStore = sql`lateral (
   select store_name as "storeName", is_open as "storeOpen" from vendors
   where id = p.vendor_id and status = 'approved' limit 1

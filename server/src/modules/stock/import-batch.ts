@@ -21,7 +21,9 @@ export async function importBatch(work: Work, write: () => Promise<void>): Promi
   const { rows } = await sql<WrittenMove>`
     select m.vendor_id, m.product_id, m.delta, m.stock_after, p.*
     from stock_moves m, ${productOfMove} p
-    where m.batch_id = ${batchId} and m.delta < 0 and m.stock_after <= p.alert_at`.execute(work.db);
+    where m.batch_id = ${batchId} and m.delta < 0 and m.stock_after <= p."alertAt"`.execute(
+    work.db,
+  );
   announceMoves(work, rows);
   const anyMove = await work.db
     .selectFrom('stockMoves')

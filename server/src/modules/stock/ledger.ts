@@ -1,5 +1,6 @@
 import type { Actor, MoveKind, StockMove } from '@marketplace/contract';
 import { sql } from 'kysely';
+import { timeAsText } from '../../platform/database/fragments';
 import type { Work } from '../../platform/work';
 import { announceMoves, type WrittenMove } from './announcements';
 
@@ -26,14 +27,15 @@ export interface MoveOrigin {
 
 /** The fields of a StockMove that stand in its own row, for a move aliased as "m". */
 export const moveColumns = sql`
-  m.id::text, m.product_id, m.delta, m.on_hand_delta, m.committed_delta, m.reason, m.kind,
-  m.on_hand_after, m.committed_after, m.stock_after, m.note, m.actor as by, m.order_id,
-  m.batch_id, m.at`;
+  m.id::text, m.product_id as "productId", m.delta, m.on_hand_delta as "onHandDelta",
+  m.committed_delta as "committedDelta", m.reason, m.kind, m.on_hand_after as "onHandAfter",
+  m.committed_after as "committedAfter", m.stock_after as "stockAfter", m.note, m.actor as by,
+  m.order_id as "orderId", m.batch_id as "batchId", ${timeAsText('m.at')} as at`;
 
 /** What an announcement needs of the product, for a move aliased as "m". */
 export const productOfMove = sql`lateral (
-  select name as product_name,
-    case when active and not archived then low_stock_threshold end as alert_at
+  select name as "productName",
+    case when active and not archived then low_stock_threshold end as "alertAt"
   from products where id = m.product_id limit 1)`;
 
 /**
@@ -46,7 +48,8 @@ export async function writeMoves(
   origin: MoveOrigin,
 ): Promise<StockMove[]> {
   if (moves.length === 0) return [];
-  const { rows } = await sql<StockMove & WrittenMove>`
+  // pg sets up a parser for each column of each reply, so a move comes as one.
+  const { rows } = await sql<{ move: StockMove & WrittenMove }>`
     with m as (
       insert into stock_moves (product_id, kind, on_hand_delta, committed_delta, sets_figure,
         order_id, actor, actor_id, note, batch_id, undoes_batch_id, at)
@@ -63,8 +66,10 @@ export async function writeMoves(
       ) as line
       returning *
     )
-    select ${moveColumns}, m.vendor_id, p.*, null as order_number, false as undone
-    from m, ${productOfMove} p`.execute(work.db);
-  announceMoves(work, rows);
-  return rows;
+    select row_to_json(written) as move from (
+      select ${moveColumns}, m.vendor_id as "vendorId", p.*, null as "orderNumber", false as undone
+      from m, ${productOfMove} p) written`.execute(work.db);
+  const written = rows.map((row) => row.move);
+  announceMoves(work, written);
+  return written;
 }
