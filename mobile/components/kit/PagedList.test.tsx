@@ -86,19 +86,20 @@ test('rows whose refresh failed keep saying so at the end of the list, until a r
   expect(screen.queryByText('It broke')).toBeNull();
 });
 
-test('a list goes to its top when a new search is answered, and not for a refresh', async () => {
+test('a list goes to its top for a new search and its answer, and not for a refresh', async () => {
   const scrolled = jest.spyOn(screen.UNSAFE_getByType(FlatList).instance, 'scrollToOffset');
   stock = 7;
   refresh('stock');
   await settle();
+  expect(scrolled).not.toHaveBeenCalled();
 
   stock = 3;
   screen.rerender(<Products q="tea" />);
   await wait(REPLY_MS / 2);
   expect(rows()).toEqual(['Tea 7']);
-  expect(scrolled).not.toHaveBeenCalled();
+  expect(scrolled.mock.calls).toEqual([[{ offset: 0, animated: false }]]);
 
   await settle();
   expect(rows()).toEqual(['Tea 3']);
-  expect(scrolled.mock.calls).toEqual([[{ offset: 0, animated: false }]]);
+  expect(scrolled).toHaveBeenCalledTimes(2);
 });

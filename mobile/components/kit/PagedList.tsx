@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { t } from '@/lib/text';
 import { View } from './elements';
 import type { VirtualListProps } from './list-props';
@@ -58,10 +58,10 @@ export function PagedList<Item>({
   onRowsInView,
 }: PagedListProps<Item>): ReactElement {
   const { data } = query;
-  const [answered, setAnswered] = useState(search);
-  if (answered !== search && !query.isPlaceholderData) setAnswered(search);
   const askForMore = useNextPage(query);
   const items = data?.pages.flatMap((page) => page.items) ?? [];
+  const screenful = firstRows ?? 8 / columns;
+  const halfPage = (data?.pages[0]?.items.length ?? 0) / columns / 2;
   const stale = data !== undefined && (query.isPaused || query.isRefetchError);
   const sides = { paddingLeft: gap / 2, paddingRight: gap / 2 };
   const cell = { ...sides, width: `${100 / columns}%`, marginBottom: gap } as const;
@@ -69,7 +69,8 @@ export function PagedList<Item>({
   const list = (
     <VirtualList
       items={items}
-      search={answered}
+      // The last search's rows stand in until the answer comes, and that is a second change.
+      search={`${search} ${query.isPlaceholderData ? 'asked' : 'answered'}`}
       keyOf={keyOf}
       renderItem={(item, index) => <View style={cell}>{renderItem(item, index)}</View>}
       header={
@@ -87,7 +88,8 @@ export function PagedList<Item>({
         </View>
       }
       columns={columns}
-      firstRows={firstRows ?? 8 / columns}
+      firstRows={screenful}
+      endRows={Math.max(1.5 * screenful, halfPage)}
       paddingVertical={padding}
       paddingHorizontal={padding - gap / 2}
       background={background}

@@ -1,7 +1,7 @@
 import { createContext, memo, use, useRef, type ReactElement } from 'react';
 import { type CellRendererProps, FlatList, View, type ViewToken } from 'react-native';
 import { colors } from '@/constants/tokens';
-import { SCREENFULS_TO_END, type VirtualListProps } from './list-props';
+import type { VirtualListProps } from './list-props';
 import { useOnChange } from './use-on-change';
 import { usePullToRefresh } from './use-pull-to-refresh';
 import { useSteadyHandler } from './use-steady-handler';
@@ -32,7 +32,7 @@ const SteadyCell = memo(Cell, (old, next) => old.item === next.item && old.index
 
 /** Draws only the rows that changed, and new ones a few at a time, so that no frame is held up. */
 export function VirtualList<Item>(list: VirtualListProps<Item>): ReactElement {
-  const { background, paddingVertical, paddingHorizontal } = list;
+  const { background, endRows = 0, paddingVertical, paddingHorizontal } = list;
   const refreshControl = usePullToRefresh(list.onRefresh);
   const scroller = useRef<FlatList<Item>>(null);
   useOnChange(list.search, () => scroller.current?.scrollToOffset({ offset: 0, animated: false }));
@@ -63,7 +63,7 @@ export function VirtualList<Item>(list: VirtualListProps<Item>): ReactElement {
         refreshControl={refreshControl}
         onViewableItemsChanged={list.onRowsInView && reportRows}
         onEndReached={list.onNearEnd}
-        onEndReachedThreshold={SCREENFULS_TO_END}
+        onEndReachedThreshold={endRows / list.firstRows}
         style={background && { backgroundColor: colors[background] }}
         contentContainerStyle={{ flexGrow: 1, paddingVertical, paddingHorizontal }}
       />

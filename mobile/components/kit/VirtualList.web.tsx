@@ -1,6 +1,6 @@
 // react-native-web's FlatList measures each row by script, and draws itself again for every two.
 import { memo, type ReactElement, useEffect, useRef } from 'react';
-import { SCREENFULS_TO_END, type VirtualListProps } from './list-props';
+import type { VirtualListProps } from './list-props';
 import { useDrawnRows } from './use-drawn-rows.web';
 import { useOnChange } from './use-on-change';
 import { useSteadyHandler } from './use-steady-handler';
@@ -28,6 +28,7 @@ export function VirtualList<Item>({
   paddingHorizontal,
   background,
   onNearEnd,
+  endRows = 0,
   onRowsInView,
 }: VirtualListProps<Item>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null);
@@ -47,7 +48,7 @@ export function VirtualList<Item>({
     if (last >= 0) reportRows(first, last);
   }, [first, last, reportRows]);
 
-  const nearEnd = keys.length - 1 - lastInView <= firstRows * SCREENFULS_TO_END;
+  const nearEnd = keys.length - 1 - lastInView <= endRows;
   const reportEnd = useSteadyHandler(onNearEnd);
   useEffect(() => {
     if (nearEnd) reportEnd();

@@ -22,10 +22,9 @@ export interface VirtualListProps<Item> {
   background?: ColorName;
   holdsInputs?: boolean;
   onRefresh?: () => Promise<unknown>;
-  /** Called once for each length of the list, when its end is within `SCREENFULS_TO_END`. */
+  /** Called once for each length of the list, when no more than `endRows` lie below the screen. */
   onNearEnd?: () => void;
+  endRows?: number;
   /** Gets the indexes of the first and last item on screen. */
   onRowsInView?: (first: number, last: number) => void;
 }
-
-export const SCREENFULS_TO_END = 1.5;
